@@ -1,0 +1,41 @@
+const path = require('node:path');
+const expoPreset = require('jest-expo/jest-preset');
+
+const testMatch = ['**/__tests__/**/*.test.[jt]s?(x)'];
+const babel = (platform) => ({
+    '\\.[jt]sx?$': [
+        'babel-jest',
+        { configFile: false, presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+});
+
+const nodeProject = (name) => ({
+    displayName: name,
+    rootDir: path.join(__dirname, 'packages', name),
+    testEnvironment: 'node',
+    testMatch,
+    transform: {
+        '\\.ts$': [
+            'babel-jest',
+            { configFile: false, presets: ['@babel/preset-typescript'], plugins: ['@babel/plugin-transform-modules-commonjs'] },
+        ],
+    },
+});
+
+// These ship ES modules to React Native, so Jest has to transform them too.
+const ES_MODULES = 'react-redux|@reduxjs/toolkit|immer';
+
+const appProject = (name) => ({
+    displayName: name,
+    rootDir: path.join(__dirname, 'packages', name),
+    preset: 'jest-expo',
+    testMatch,
+    transform: babel('ios'),
+    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', `(?!(${ES_MODULES}|`)),
+    setupFiles: [path.join(__dirname, 'jest.setup.js')],
+});
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: [nodeProject('shared'), appProject('device'), appProject('mobile')],
+};
