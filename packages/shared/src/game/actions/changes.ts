@@ -1,0 +1,84 @@
+import { currentSecondMs } from '../clock';
+import { entriesOf, isEntry } from '../log';
+import type { Clock, GameEvent, Match } from '../records';
+import type { Refusal, Turn } from './action';
+
+/** Deleted entries count too. It keeps a stored game well under the 2 MB that Android reads as one value. */
+export const MAX_ENTRIES = 5000;
+
+export const refusalIfLogFull = ({ events }: Match): Refusal | undefined =>
+    events.length >= MAX_ENTRIES && events.filter(isEntry).length >= MAX_ENTRIES
+        ? { code: 'logFull', limit: MAX_ENTRIES }
+        : undefined;
+
+/** Logs an event, by default at the second on the display. */
+export function withEvent(match: Match, turn: Turn, facts: Pick<GameEvent, 'type'> & Partial<GameEvent>): Match {
+    const event: GameEvent = {
+        id: facts.id ?? turn.newId(),
+        gameId: match.game.id,
+        period: match.game.period,
+        gameTimeMs: currentSecondMs(match.game, turn.now),
+        createdAt: turn.now,
+        updatedAt: turn.stamp,
+        order: turn.stamp === turn.now ? undefined : turn.stamp,
+        deviceOrigin: turn.device,
+        deleted: false,
+        ...facts,
+    };
+    return { ...match, events: [...match.events, event] };
+}
+
+/** Changes events by id. */
+export function withChanges(match: Match, turn: Turn, changes: ReadonlyMap<string, Partial<GameEvent>>): Match {
+    if (changes.size === 0) return match;
+    const change = (event: GameEvent) =>
+        changes.has(event.id) ? { ...event, ...changes.get(event.id), updatedAt: turn.stamp } : event;
+    return { ...match, events: match.events.map(change) };
+}
+
+export const withChange = (match: Match, turn: Turn, event: GameEvent | undefined, change: Partial<GameEvent>) =>
+    event ? withChanges(match, turn, new Map([[event.id, change]])) : match;
+
+export const withClock = (match: Match, turn: Turn, change: Partial<Clock>): Match => ({
+    ...match,
+    game: { ...match.game, ...change, clockUpdatedAt: turn.stamp },
+});
+
+const NO_STOPPAGE = { clockStoppedAt: undefined, timeout: undefined, interruptedAtMs: undefined };
+
+export const runningFrom = (clockElapsedMs: number, since: number): Partial<Clock> => ({
+    ...NO_STOPPAGE,
+    status: 'running',
+    clockElapsedMs,
+    clockRunningSince: since,
+});
+
+export const standingAt = (clockElapsedMs: number, status: Clock['status'], since: number): Partial<Clock> => ({
+    ...NO_STOPPAGE,
+    status,
+    clockElapsedMs,
+    clockRunningSince: undefined,
+    clockStoppedAt: since,
+});
+
+/** Sets the clock and logs its new anchor, to the millisecond, so that the log can retrace playing time. */
+export function withAnchor(match: Match, turn: Turn, change: Partial<Clock>, event: Pick<GameEvent, 'type'> & Partial<GameEvent>) {
+    const moved = withClock(match, turn, change);
+    return withEvent(moved, turn, { gameTimeMs: moved.game.clockElapsedMs, ...event });
+}
+
+export const oneMoreJump = ({ game }: Match) => ({ clockJumps: game.clockJumps + 1 });
+
+/** No entry and no reduction may start after the clock, or a remainder would exceed its length. */
+export function withNothingAhead(match: Match, turn: Turn): Match {
+    const second = currentSecondMs(match.game, turn.now);
+    const changes = new Map<string, Partial<GameEvent>>();
+    for (const entry of entriesOf(match)) {
+        const startMs = entry.gameTimeMs + (entry.startOffsetMs ?? 0);
+        if (entry.gameTimeMs <= second && startMs <= second && entry.period <= match.game.period) continue;
+        const gameTimeMs = Math.min(entry.gameTimeMs, second);
+        const startOffsetMs = Math.min(startMs, second) - gameTimeMs || undefined;
+        changes.set(entry.id, { gameTimeMs, startOffsetMs, period: Math.min(entry.period, match.game.period) });
+    }
+    return withChanges(match, turn, changes);
+}

@@ -1,0 +1,7 @@
+import type { Action } from './action';
+
+/** Halls differ: some run the second half from 30:00, some from 0:00. */
+export const chooseDisplay = (periodsFromZero: boolean): Action => ({
+    refusal: () => undefined,
+    apply: (match) => ({ ...match, game: { ...match.game, periodsFromZero } }),
+});
