@@ -24,6 +24,8 @@ const impure = [
 module.exports = defineConfig([
     globalIgnores(['**/dist', '**/.expo', 'coverage', 'test-results', 'playwright-report', 'packages/*/{android,ios}']),
     expo,
+    // Node cannot import every CommonJS package by name.
+    { rules: { 'import/no-named-as-default-member': 'off' } },
     {
         files: ['**/*.{ts,tsx}'],
         rules: {
@@ -31,7 +33,6 @@ module.exports = defineConfig([
             // tsc checks imports, and these rules take most of the run by parsing every library again.
             'import/namespace': 'off',
             'import/no-named-as-default': 'off',
-            'import/no-named-as-default-member': 'off',
         },
     },
     { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },

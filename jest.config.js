@@ -2,12 +2,8 @@ const path = require('node:path');
 const expoPreset = require('jest-expo/jest-preset');
 
 const testMatch = ['**/__tests__/**/*.test.[jt]s?(x)'];
-const babel = (platform) => ({
-    '\\.[jt]sx?$': [
-        'babel-jest',
-        { configFile: false, presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
-    ],
-});
+// Jest runs CommonJS, so import() has to become a require().
+const plugins = ['@babel/plugin-transform-dynamic-import'];
 
 const nodeProject = (name) => ({
     displayName: name,
@@ -17,7 +13,7 @@ const nodeProject = (name) => ({
     transform: {
         '\\.ts$': [
             'babel-jest',
-            { configFile: false, presets: ['@babel/preset-typescript'], plugins: ['@babel/plugin-transform-modules-commonjs'] },
+            { presets: ['@babel/preset-typescript'], plugins: [...plugins, '@babel/plugin-transform-modules-commonjs'] },
         ],
     },
 });
@@ -30,7 +26,17 @@ const appProject = (name) => ({
     rootDir: path.join(__dirname, 'packages', name),
     preset: 'jest-expo',
     testMatch,
-    transform: babel('ios'),
+    transform: {
+        '\\.[jt]sx?$': [
+            'babel-jest',
+            {
+                configFile: false,
+                presets: ['babel-preset-expo'],
+                plugins,
+                caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+            },
+        ],
+    },
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', `(?!(${ES_MODULES}|`)),
     setupFiles: [path.join(__dirname, 'jest.setup.js')],
 });

@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { APPS, WEB_DIR } from './lib/apps.mjs';
-import { exportApp } from './lib/expo.mjs';
+import { runExpo } from './lib/expo.mjs';
 import { tempDir } from './lib/temp-dir.mjs';
 import { sourceFingerprint } from './web/fingerprint.mjs';
 
@@ -14,7 +14,7 @@ async function build(fingerprint) {
     const staging = tempDir();
     for (const app of APPS) {
         const dir = path.join(staging, app.base);
-        exportApp(app, ['--platform', 'web', '--output-dir', dir]);
+        runExpo(app, ['export', '--platform', 'web', '--output-dir', dir]);
         await writeServiceWorker(app, dir);
     }
     fs.writeFileSync(path.join(staging, STAMP), fingerprint);
