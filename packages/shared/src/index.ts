@@ -41,3 +41,5 @@ export * from './wording/entries';
 export * from './wording/labels';
 export * from './wording/refusals';
 export { MAX_ENTRIES } from './game/actions/changes';
+export * from './storage/matchFormat';
+export * from './storage/versioned';
