@@ -1,3 +1,4 @@
+import { reopenableUntil } from './actions/finishGame';
 import { STOP_MISTAKE_WINDOW_MS } from './actions/resumeAfterMistake';
 import { currentSecondMs, phaseOf } from './clock';
 import { periodEndMs } from './periods';
@@ -25,7 +26,7 @@ export interface Moment {
 /** The time-out whose countdown is on screen. It rests on 0:00 for a moment before the plain stoppage takes over. */
 export function shownTimeout(match: Match, now: number) {
     const timeout = currentTimeout(match);
-    return timeout && now < timeout.endsAt + TIMEOUT_ZERO_SHOWN_MS ? timeout : undefined;
+    return timeout && phaseOf(match.game, now) === 'stopped' && now < timeout.endsAt + TIMEOUT_ZERO_SHOWN_MS ? timeout : undefined;
 }
 
 function stoppageAlerts(match: Match, after: number): { at: number; alert: Alert }[] {
@@ -55,7 +56,9 @@ export function alertsBetween(before: Moment, after: Moment): Alert[] {
     );
     if (reductions.length > 0) alerts.push({ kind: 'reductionsEnded', reductions });
 
-    if (phase === 'signalled' && phaseOf(before.match.game, since) === 'running') alerts.push({ kind: 'periodOver' });
+    // The clock also runs out when "Stopped by mistake" catches up past the end.
+    const ranOut = phase === 'signalled' && after.match.game.status === 'running';
+    if (ranOut && phaseOf(before.match.game, since) !== 'signalled') alerts.push({ kind: 'periodOver' });
     if (phase === 'stopped') {
         const due = stoppageAlerts(after.match, since).filter(({ at }) => at > since && at <= after.now);
         alerts.push(...due.map(({ alert }) => alert));
@@ -71,6 +74,7 @@ export function nextMilestoneAt(match: Match, now: number): number {
         const nextMs = Math.min(periodEndMs(game), runningReductions(match, now)[0]?.endGameMs ?? Infinity);
         return (game.clockRunningSince ?? now) + nextMs - game.clockElapsedMs;
     }
+    if (phase === 'finished') return now < reopenableUntil(game) ? reopenableUntil(game) : Infinity;
     if (phase !== 'stopped') return Infinity;
     const milestones = [
         ...stoppageAlerts(match, now).map(({ at }) => at),

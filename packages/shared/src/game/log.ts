@@ -4,6 +4,8 @@ import { isEntryType, type Entry, type GameEvent, type Match, type Who } from '.
 export const keyOf = (event: GameEvent) => event.firstId ?? event.id;
 export const orderOf = (event: GameEvent) => event.order ?? event.createdAt;
 export const whoOf = (entry: GameEvent): Who => entry.shirt ?? 'official';
+/** When the reduction that a punishment opens would start. */
+export const reductionStartOf = (entry: GameEvent) => entry.gameTimeMs + (entry.startOffsetMs ?? 0);
 export const shirtOf = (who: Who) => (who === 'official' ? undefined : who);
 
 export const isEntry = (event: GameEvent): event is Entry => isEntryType(event.type);

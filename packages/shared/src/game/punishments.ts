@@ -1,5 +1,5 @@
 import { groupsOf, type Group } from '../groups';
-import { byOrderOfEntry, byPlayingTime, entriesOf, isPunishment, keyOf, oncePerLog, whoOf } from './log';
+import { byOrderOfEntry, byPlayingTime, entriesOf, isPunishment, keyOf, oncePerLog, reductionStartOf, whoOf } from './log';
 import type { Entry, Match, Team, Who } from './records';
 import { SECOND } from './time';
 
@@ -52,10 +52,20 @@ export interface Discipline {
 export const isDisqualified = (offender: Offender | undefined) =>
     offender !== undefined && offender.who !== 'official' && offender.disqualifications.length > 0;
 
+/** Punishments that an edit has put a whole suspension apart cannot both have come before one restart. */
+function splitWhereApart([first, ...rest]: Entry[], lengthMs: number): Group<Entry>[] {
+    if (!first) return [];
+    const near = (entry: Entry) => Math.abs(reductionStartOf(entry) - reductionStartOf(first)) < lengthMs;
+    const apart = rest.filter((entry) => !near(entry));
+    return [[first, ...rest.filter(near)], ...splitWhereApart(apart, lengthMs)];
+}
+
 /** One person's punishments in the groups that each share a reduction (16:9), the punishment that opened it first. */
-function incidentsOf(punishments: Entry[]): Group<Entry>[] {
+function incidentsOf(punishments: Entry[], lengthMs: number): Group<Entry>[] {
     const linkOf = (entry: Entry) => (entry.shirt === undefined ? keyOf(entry) : (entry.extendsId ?? keyOf(entry)));
-    return groupsOf([...punishments].sort(byOrderOfEntry), linkOf).sort(([a], [b]) => byPlayingTime(a, b));
+    return groupsOf([...punishments].sort(byOrderOfEntry), linkOf)
+        .flatMap((linked) => splitWhereApart(linked, lengthMs))
+        .sort(([a], [b]) => byPlayingTime(a, b));
 }
 
 /** Adds a punishment to its offender's record. */
@@ -96,7 +106,7 @@ function judgeIncident(offender: Offender, incident: Entry[], lengthMs: number, 
 }
 
 function openReduction(entry: Entry, lengthMs: number): Reduction {
-    const startGameMs = entry.gameTimeMs + (entry.startOffsetMs ?? 0);
+    const startGameMs = reductionStartOf(entry);
     return {
         key: keyOf(entry),
         team: entry.team,
@@ -114,7 +124,7 @@ function openReduction(entry: Entry, lengthMs: number): Reduction {
 function judgeOffender(punishments: Group<Entry>, lengthMs: number, verdicts: Map<string, Verdict>): Offender {
     const [first] = punishments;
     const offender: Offender = { team: first.team, who: whoOf(first), suspensions: [], disqualifications: [], reductions: [] };
-    for (const incident of incidentsOf(punishments)) judgeIncident(offender, incident, lengthMs, verdicts);
+    for (const incident of incidentsOf(punishments, lengthMs)) judgeIncident(offender, incident, lengthMs, verdicts);
     if (offender.who === 'official' || isDisqualified(offender)) return offender;
     for (const reduction of offender.reductions) {
         const { endGameMs } = reduction;

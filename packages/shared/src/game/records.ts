@@ -5,6 +5,7 @@ import { rulePresetSchema } from '../presets/rulePreset';
 
 export const TEAMS = ['home', 'away'] as const;
 export const ENTRY_TYPES = ['goal', 'suspension', 'disqualification', 'timeout'] as const;
+export const CHANGEABLE_FIELDS = ['type', 'team', 'shirt', 'period', 'gameTimeMs', 'startOffsetMs', 'beforeThrowOff'] as const;
 export const HIGHEST_SHIRT = 99;
 export const MAX_EXTRA_TIMES = 2;
 
@@ -29,8 +30,8 @@ export const clockSchema = z.object({
     /** How often playing time was set instead of played: corrections and changes of period. */
     clockJumps: countSchema.default(0),
     extraTimes: countSchema.max(MAX_EXTRA_TIMES).default(0),
-    /** The team time-out that this stoppage is for. */
-    timeout: z.object({ key: idSchema, since: epochMsSchema }).optional(),
+    /** The team time-outs called in this stoppage. The countdown is that of the latest that stands. */
+    timeouts: z.array(z.object({ key: idSchema, since: epochMsSchema })).optional(),
     /** The playing time that the latest Stop interrupted, while that Stop can still be taken back. */
     interruptedAtMs: countSchema.optional(),
     /** The status that reopening a finished game returns to. */
@@ -88,7 +89,14 @@ export const gameEventSchema = z
 export const undoStepSchema = z.object({
     kind: z.enum(['added', 'deleted', 'edited', 'corrected']),
     /** Each entry that the step touched, as it was before. An added entry has no `before`. */
-    changes: z.array(z.object({ key: idSchema, before: gameEventSchema.optional() })),
+    changes: z.array(
+        z.object({
+            key: idSchema,
+            before: gameEventSchema.optional(),
+            /** What the step changed of an entry that it left standing. Undo puts back nothing else. */
+            fields: z.array(z.enum(CHANGEABLE_FIELDS)).optional(),
+        })
+    ),
     clockShift: z.object({ period: periodSchema, byMs: z.number().int() }).optional(),
 });
 

@@ -14,7 +14,8 @@ export const timeoutsLeft = (match: Match, team: Team) =>
 
 /** The team time-out that the present stoppage is for, also once its countdown is over. */
 export function currentTimeout(match: Match): { team: Team; endsAt: number } | undefined {
-    const { timeout, presetSnapshot } = match.game;
+    const { timeouts, presetSnapshot } = match.game;
+    const timeout = timeouts?.filter(({ key }) => findEntry(match, key)).pop();
     const entry = timeout && findEntry(match, timeout.key);
     return entry && { team: entry.team, endsAt: timeout.since + presetSnapshot.timeoutSec * SECOND };
 }

@@ -1,10 +1,19 @@
 import type { Typed } from './typed';
 
-/** Keyboards for Arabic, Persian and East Asian languages type their own digits and separators. */
+/** Arabic, Persian, Devanagari, Bengali and Thai. Full-width digits become plain by normalising. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+
+function plainDigit(digit: string): string {
+    const value = ZEROS.map((zero) => digit.charCodeAt(0) - zero).find((offset) => offset >= 0 && offset <= 9);
+    return String(value ?? digit);
+}
+
+/** Many keyboards type their own digits and separators, and right-to-left ones add invisible marks. */
 const plainDigits = (typed: string) =>
     typed
         .normalize('NFKC')
-        .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+        .replace(/\p{Nd}/gu, plainDigit)
+        .replace(/\p{Cf}/gu, '')
         .replace(/\u066b/g, '.')
         .trim();
 

@@ -40,8 +40,9 @@ export function offenderText({ suspensions, disqualifications }: Offender): stri
 /** What the pad says of a player before he is punished. */
 export function standingText(offender: Offender | undefined): string {
     const count = offender?.suspensions.length ?? 0;
+    if (isDisqualified(offender)) return count === 0 ? 'Red card' : `${countOf(count, 'suspension')}, out of the game`;
     if (count === 0) return 'No suspension so far';
-    const warning = count === DISQUALIFYING_COUNT - 1 && !isDisqualified(offender) ? ': the next disqualifies' : '';
+    const warning = count === DISQUALIFYING_COUNT - 1 && offender?.who !== 'official' ? ': the next disqualifies' : '';
     return countOf(count, 'suspension') + warning;
 }
 

@@ -4,6 +4,7 @@ import { onlyIf, type Action } from './action';
 
 /** Dismisses the banner that is up. */
 export const acknowledgeThird: Action = {
+    afterFinish: true,
     refusal: (match) => onlyIf(unacknowledgedThird(match) !== undefined),
     apply(match) {
         const third = unacknowledgedThird(match);

@@ -15,7 +15,7 @@ export const callTimeout = (team: Team, calledAt?: number): Action => ({
     apply(match, turn) {
         const stopped = match.game.status === 'running' ? stopClock().apply(match, turn) : match;
         const id = turn.newId();
-        const timeout = { key: id, since: Math.min(calledAt ?? turn.now, turn.now) };
-        return withClock(withEvent(stopped, turn, { id, type: 'timeout', team }), turn, { timeout });
+        const timeouts = [...(stopped.game.timeouts ?? []), { key: id, since: Math.min(calledAt ?? turn.now, turn.now) }];
+        return withClock(withEvent(stopped, turn, { id, type: 'timeout', team }), turn, { timeouts });
     },
 });

@@ -1,5 +1,5 @@
 import { currentSecondMs } from '../clock';
-import { entriesOf, isEntry } from '../log';
+import { entriesOf, isEntry, isPunishment, reductionStartOf } from '../log';
 import type { Clock, GameEvent, Match } from '../records';
 import type { Refusal, Turn } from './action';
 
@@ -36,15 +36,18 @@ export function withChanges(match: Match, turn: Turn, changes: ReadonlyMap<strin
     return { ...match, events: match.events.map(change) };
 }
 
+export const withSameChange = (match: Match, turn: Turn, events: GameEvent[], change: Partial<GameEvent>) =>
+    withChanges(match, turn, new Map(events.map(({ id }) => [id, change])));
+
 export const withChange = (match: Match, turn: Turn, event: GameEvent | undefined, change: Partial<GameEvent>) =>
-    event ? withChanges(match, turn, new Map([[event.id, change]])) : match;
+    withSameChange(match, turn, event ? [event] : [], change);
 
 export const withClock = (match: Match, turn: Turn, change: Partial<Clock>): Match => ({
     ...match,
     game: { ...match.game, ...change, clockUpdatedAt: turn.stamp },
 });
 
-const NO_STOPPAGE = { clockStoppedAt: undefined, timeout: undefined, interruptedAtMs: undefined };
+const NO_STOPPAGE = { clockStoppedAt: undefined, timeouts: undefined, interruptedAtMs: undefined };
 
 export const runningFrom = (clockElapsedMs: number, since: number): Partial<Clock> => ({
     ...NO_STOPPAGE,
@@ -74,11 +77,18 @@ export function withNothingAhead(match: Match, turn: Turn): Match {
     const second = currentSecondMs(match.game, turn.now);
     const changes = new Map<string, Partial<GameEvent>>();
     for (const entry of entriesOf(match)) {
-        const startMs = entry.gameTimeMs + (entry.startOffsetMs ?? 0);
+        const startMs = reductionStartOf(entry);
         if (entry.gameTimeMs <= second && startMs <= second && entry.period <= match.game.period) continue;
         const gameTimeMs = Math.min(entry.gameTimeMs, second);
         const startOffsetMs = Math.min(startMs, second) - gameTimeMs || undefined;
         changes.set(entry.id, { gameTimeMs, startOffsetMs, period: Math.min(entry.period, match.game.period) });
     }
     return withChanges(match, turn, changes);
+}
+
+/** Whatever stands in the log before the throw-off came before it, also once a mistaken Start is taken back (16:11). */
+export function withThrowOffMarked(match: Match, turn: Turn): Match {
+    if (match.game.status !== 'draft' || match.game.clockElapsedMs > 0) return match;
+    const unmarked = entriesOf(match).filter((entry) => isPunishment(entry) && !entry.beforeThrowOff);
+    return withSameChange(match, turn, unmarked, { beforeThrowOff: true });
 }

@@ -1,9 +1,10 @@
 import { currentSecondMs, isPeriodOpen, phaseOf, playingTimeMs } from '../clock';
 import { displayedMs, periodEndMs, periodStartMs } from '../periods';
 import { disciplineOf, type Reduction } from '../punishments';
-import type { Game, GameEvent, Match } from '../records';
+import type { Game, Match } from '../records';
 import { remainderMs } from '../reductions';
 import { clamp, floorToSecond } from '../time';
+import { timelineOf } from '../timeline';
 import type { Action, Turn } from './action';
 import { oneMoreJump, runningFrom, standingAt, withAnchor, withChanges } from './changes';
 
@@ -60,10 +61,10 @@ export const correctClock = (correction: Correction): Action => ({
         const corrected = withPlayingTime(match, turn, correctedTimeMs(match.game, correction, turn.now));
         const toMs = currentSecondMs(corrected.game, turn.now);
         if (!correction.keepRemainders || toMs === fromMs) return corrected;
-        const offsets = affectedBy(match, fromMs, toMs).map(({ entry }): [string, Partial<GameEvent>] => [
-            entry.id,
-            { startOffsetMs: (entry.startOffsetMs ?? 0) + toMs - fromMs || undefined },
-        ]);
+        const kept = new Set<Reduction | undefined>(affectedBy(match, fromMs, toMs));
+        const offsets = timelineOf(match)
+            .filter(({ verdict }) => kept.has(verdict?.reduction))
+            .map(({ entry }) => [entry.id, { startOffsetMs: (entry.startOffsetMs ?? 0) + toMs - fromMs || undefined }] as const);
         return withChanges(corrected, turn, new Map(offsets));
     },
 });

@@ -1,6 +1,6 @@
-import { phaseOf, playingTimeMs, stoodForMs } from '../clock';
+import { phaseOf, playingTimeMs } from '../clock';
 import { extraTimesBegun } from '../periods';
-import type { Match } from '../records';
+import type { Game, Match } from '../records';
 import { MINUTE } from '../time';
 import { onlyIf, type Action, type Turn } from './action';
 import { standingAt, withAnchor, withClock } from './changes';
@@ -28,9 +28,11 @@ export const finishGame: Action = {
 /** Ends the game at the time it has reached. */
 export const abandonGame: Action = { refusal: () => undefined, apply: closeGame };
 
+export const reopenableUntil = (finished: Game) => (finished.clockStoppedAt ?? 0) + REOPEN_WINDOW_MS;
+
 export const reopenGame: Action = {
     afterFinish: true,
-    refusal: ({ game }, now) => onlyIf(game.finishedFrom !== undefined && stoodForMs(game, now) < REOPEN_WINDOW_MS),
+    refusal: ({ game }, now) => onlyIf(game.finishedFrom !== undefined && now < reopenableUntil(game)),
     apply(match, turn) {
         const { clockElapsedMs, finishedFrom = 'paused' } = match.game;
         return withClock(match, turn, { ...standingAt(clockElapsedMs, finishedFrom, turn.now), finishedFrom: undefined });

@@ -3,7 +3,7 @@ import { thirdSuspensionsOf } from '../punishments';
 import type { Match } from '../records';
 import { withScoreCounted } from '../score';
 import type { Action, Context, Refusal } from './action';
-import { withNothingAhead } from './changes';
+import { withNothingAhead, withThrowOffMarked } from './changes';
 import { withUndoStep } from './undo';
 
 export type Outcome = { match: Match; refusal?: undefined } | { match?: undefined; refusal: Refusal };
@@ -22,7 +22,7 @@ export function perform(before: Match, action: Action, context: Context): Outcom
 
     const latestSeen = before.events.reduce((latest, event) => Math.max(latest, event.updatedAt), before.game.updatedAt);
     const turn = { ...context, stamp: Math.max(context.now, latestSeen + 1) };
-    let match = withScoreCounted(withNothingAhead(action.apply(before, turn), turn));
+    let match = withScoreCounted(withThrowOffMarked(withNothingAhead(action.apply(before, turn), turn), turn));
     if (action.undoAs) match = withUndoStep(before, match, action.undoAs, context.now);
 
     // A disqualification that was lifted raises its banner again if it comes back.

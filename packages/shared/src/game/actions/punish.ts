@@ -27,7 +27,9 @@ const entriesInSameSecond = (match: Match, { team, who, mark }: Offence, now: nu
 export function reductionJoinedBy(match: Match, offence: Offence, now: number): Reduction | undefined {
     if (offence.who === 'official') return undefined;
     const { verdicts } = disciplineOf(match);
+    // An entry that a correction moved here with its remainder kept has been partly served: play restarted since.
     return entriesInSameSecond(match, offence, now)
+        .filter(({ startOffsetMs }) => !startOffsetMs)
         .map((entry) => verdicts.get(keyOf(entry))?.reduction)
         .pop();
 }
@@ -54,14 +56,12 @@ export function reductionBeingServed(match: Match, { team, who }: Offence, now: 
 }
 
 function withPunishment(match: Match, turn: Turn, type: PunishmentType, { team, who, mark }: Offence, joins?: Reduction) {
-    const { game } = match;
     return withEvent(match, turn, {
         type,
         team,
         shirt: shirtOf(who),
-        gameTimeMs: padSecondMs(game, mark, turn.now),
+        gameTimeMs: padSecondMs(match.game, mark, turn.now),
         extendsId: joins && (joins.entry.extendsId ?? joins.key),
-        beforeThrowOff: (game.status === 'draft' && game.clockElapsedMs === 0) || undefined,
     });
 }
 

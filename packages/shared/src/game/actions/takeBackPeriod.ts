@@ -1,8 +1,8 @@
 import { latestEvent } from '../log';
 import { extraTimesBegun, periodEndMs, periodStartMs } from '../periods';
-import type { GameEvent, Match } from '../records';
+import type { Match } from '../records';
 import { onlyIf, type Action } from './action';
-import { oneMoreJump, standingAt, withChange, withChanges, withClock } from './changes';
+import { oneMoreJump, standingAt, withChange, withClock, withSameChange } from './changes';
 
 const endOf = (match: Match, period: number) =>
     latestEvent(match, (event) => event.type === 'periodEnd' && event.period === period);
@@ -13,8 +13,9 @@ export const takeBackPeriodEnd: Action = {
     apply(match, turn) {
         const { game } = match;
         const end = endOf(match, game.period);
+        const thrownOff = latestEvent(match, ({ type }) => type === 'periodStart') !== undefined;
         return withClock(withChange(match, turn, end, { deleted: true }), turn, {
-            ...standingAt(end?.gameTimeMs ?? periodEndMs(game), 'paused', turn.now),
+            ...standingAt(end?.gameTimeMs ?? periodEndMs(game), thrownOff ? 'paused' : 'draft', turn.now),
             ...oneMoreJump(match),
             extraTimes: extraTimesBegun(game),
         });
@@ -31,11 +32,9 @@ export const takeBackPeriodStart: Action = {
         const moves = events.filter(
             ({ type, period, deleted }) => !deleted && period === game.period && CLOCK_MOVES.includes(type)
         );
-        const unplayed = withChanges(
-            match,
-            turn,
-            new Map(moves.map(({ id }): [string, Partial<GameEvent>] => [id, { deleted: true }]))
-        );
+        // Undoing one of this period's corrections would move a clock that no longer contains it.
+        const undoSteps = match.undoSteps.filter(({ clockShift }) => clockShift?.period !== game.period);
+        const unplayed = withSameChange({ ...match, undoSteps }, turn, moves, { deleted: true });
         const breakBegan = Math.min(endOf(match, game.period - 1)?.createdAt ?? turn.now, turn.now);
         return withClock(unplayed, turn, {
             ...standingAt(periodStartMs(game), game.period === 1 ? 'draft' : 'halftime', breakBegan),

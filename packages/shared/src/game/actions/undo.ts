@@ -1,16 +1,23 @@
 import { isPeriodOpen, playingTimeMs, uncappedTimeMs } from '../clock';
 import { findEntry, isEntry, keyOf } from '../log';
-import type { GameEvent, Match, UndoStep } from '../records';
+import { CHANGEABLE_FIELDS, type GameEvent, type Match, type UndoStep } from '../records';
 import { onlyIf, type Action, type Turn } from './action';
 import { withChange } from './changes';
 import { withPlayingTime } from './correctClock';
 
 export const UNDO_DEPTH = 200;
 
+type Change = UndoStep['changes'][number];
+
+function changeBetween(before: GameEvent | undefined, after: GameEvent): Change {
+    const fields = before && !after.deleted ? CHANGEABLE_FIELDS.filter((field) => before[field] !== after[field]) : undefined;
+    return { key: keyOf(after), before, fields };
+}
+
 /** Records what an action did to the entries, by comparing the log before and after it. Actions only append or replace. */
 export function withUndoStep(before: Match, after: Match, kind: UndoStep['kind'], now: number): Match {
     const changes = after.events.flatMap((event, index) =>
-        event !== before.events[index] && isEntry(event) ? [{ key: keyOf(event), before: before.events[index] }] : []
+        event !== before.events[index] && isEntry(event) ? [changeBetween(before.events[index], event)] : []
     );
     // The entry that was added comes first, since it names the step.
     if (kind === 'added') changes.reverse();
@@ -36,17 +43,13 @@ export function nextUndoStep(match: Match): UndoStep | undefined {
     return undefined;
 }
 
-function withEntryAsBefore(match: Match, turn: Turn, key: string, before: GameEvent | undefined, restore: boolean): Match {
+function withChangeUndone(match: Match, turn: Turn, { key, before, fields }: Change): Match {
     const current = findEntry(match, key);
     if (!before) return withChange(match, turn, current, { deleted: true });
-    if (!current && !restore) return match;
+    if (fields) return withChange(match, turn, current, Object.fromEntries(fields.map((field) => [field, before[field]])));
+    if (current) return match;
     // Deleted beats live in a merge, so what comes back needs a new id.
-    const identity = current ? { id: current.id, firstId: current.firstId } : { id: turn.newId(), firstId: key };
-    const entry = { ...before, ...identity, updatedAt: turn.stamp };
-    return {
-        ...match,
-        events: current ? match.events.map((event) => (event === current ? entry : event)) : [...match.events, entry],
-    };
+    return { ...match, events: [...match.events, { ...before, id: turn.newId(), firstId: key, updatedAt: turn.stamp }] };
 }
 
 /** Takes back one entry, edit, deletion or correction. It never starts or stops the clock. */
@@ -56,7 +59,7 @@ export const undo: Action = {
         const step = nextUndoStep(match);
         if (!step) return match;
         let undone = { ...match, undoSteps: match.undoSteps.slice(0, match.undoSteps.lastIndexOf(step)) };
-        for (const { key, before } of step.changes) undone = withEntryAsBefore(undone, turn, key, before, step.kind === 'deleted');
+        for (const change of step.changes) undone = withChangeUndone(undone, turn, change);
         if (!step.clockShift) return undone;
         // Uncapped, since without a forward jump the period would have had that much longer to run.
         return withPlayingTime(undone, turn, uncappedTimeMs(match.game, turn.now) - step.clockShift.byMs);
