@@ -36,6 +36,7 @@ test('a correction leaves the countdown running, unless it ends the period', () 
     const g = gameAt('29:45').tap(callTimeout('home'), rules.correctClock({ byMs: 10_000 }));
     expect(rules.shownTimeout(g.match, g.now)).toBeDefined();
     expect(rules.shownTimeout(g.tap(rules.correctClock({ byMs: 10_000 })).match, g.now)).toBeUndefined();
+    expect(rules.shownTimeout(g.tap(rules.undo).match, g.now)).toBeDefined();
 });
 
 test.each([

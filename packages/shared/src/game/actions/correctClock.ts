@@ -24,7 +24,7 @@ export function withPlayingTime(match: Match, turn: Turn, gameTimeMs: number): M
     const anchor =
         phase === 'running'
             ? runningFrom(clockElapsedMs, turn.now)
-            : phase === 'signalled' && game.status !== 'draft'
+            : game.status === 'running'
               ? standingAt(clockElapsedMs, 'paused', turn.now)
               : { clockElapsedMs, interruptedAtMs: undefined };
     const type = phase === 'running' ? 'clockStart' : 'clockStop';
