@@ -43,3 +43,6 @@ export * from './wording/refusals';
 export { MAX_ENTRIES } from './game/actions/changes';
 export * from './storage/matchFormat';
 export * from './storage/versioned';
+export * from './game/typedChanges';
+export * from './wording/pad';
+export * from './wording/readouts';

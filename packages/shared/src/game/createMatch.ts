@@ -16,7 +16,8 @@ export type SetupField = TextField | RuleField;
 export interface TypedSetup extends Record<TextField | 'homeColor' | 'awayColor', string> {
     preset: RulePreset;
     rules: TypedRules;
-    startsAt: Date;
+    /** ISO 8601. */
+    startsAt: string;
 }
 
 export function readSetup(typed: TypedSetup): Submitted<GameSetup, SetupField> {
@@ -32,7 +33,7 @@ export function readSetup(typed: TypedSetup): Submitted<GameSetup, SetupField> {
     const { homeColor, awayColor, preset, startsAt } = typed;
     const presetSnapshot = { ...preset, ...rules };
     return {
-        value: { homeName, awayName, homeColor, awayColor, competition, venue, presetSnapshot, startsAt: startsAt.toISOString() },
+        value: { homeName, awayName, homeColor, awayColor, competition, venue, presetSnapshot, startsAt },
     };
 }
 

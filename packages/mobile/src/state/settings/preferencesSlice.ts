@@ -1,0 +1,31 @@
+import { DEFAULT_SETTINGS, settingsSchema, versionedFormat, type Settings } from '@handball/shared';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AppThunk } from '../store';
+
+const KEY = 'settings';
+const settingsFormat = versionedFormat(1, settingsSchema);
+
+export const preferencesSlice = createSlice({
+    name: 'settings',
+    initialState: DEFAULT_SETTINGS,
+    reducers: { settingsSet: (_, { payload }: PayloadAction<Settings>) => payload },
+});
+
+const { settingsSet } = preferencesSlice.actions;
+
+export const restoreSettings =
+    (): AppThunk<Promise<void>> =>
+    async (dispatch, _, { vault }) => {
+        const settings = await vault.read(KEY, settingsFormat.decode);
+        if (settings) dispatch(settingsSet(settings));
+    };
+
+export const changeSettings =
+    (change: Partial<Settings>): AppThunk =>
+    (dispatch, getState, { vault, context }) => {
+        const { now } = context();
+        const before = getState().settings;
+        const settings = { ...before, ...change, updatedAt: Math.max(now, before.updatedAt + 1) };
+        void vault.write(KEY, settingsFormat, settings);
+        dispatch(settingsSet(settings));
+    };

@@ -1,0 +1,22 @@
+import { deviceReducers, type Services } from '@handball/device';
+import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import { historySlice } from './games/historySlice';
+import { noticeSlice } from './notices/noticeSlice';
+import { preferencesSlice } from './settings/preferencesSlice';
+import { setupFormSlice } from './setup/setupFormSlice';
+
+const reducer = combineReducers({
+    ...deviceReducers,
+    history: historySlice.reducer,
+    notice: noticeSlice.reducer,
+    settings: preferencesSlice.reducer,
+    setupForm: setupFormSlice.reducer,
+});
+
+export const createPhoneStore = (services: Services) =>
+    configureStore({ reducer, middleware: (defaults) => defaults({ thunk: { extraArgument: services } }) });
+
+export type PhoneStore = ReturnType<typeof createPhoneStore>;
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = PhoneStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;

@@ -1,0 +1,16 @@
+export const KIT_COLORS = {
+    Red: '#D32F2F',
+    Orange: '#F57C00',
+    Yellow: '#FDD835',
+    Lime: '#9CCC3C',
+    Green: '#2E7D32',
+    Teal: '#00897B',
+    'Sky blue': '#64B5F6',
+    Blue: '#1565C0',
+    Navy: '#1A237E',
+    Purple: '#7B1FA2',
+    Pink: '#F48FB1',
+    White: '#FFFFFF',
+    Grey: '#9E9E9E',
+    Black: '#000000',
+};
