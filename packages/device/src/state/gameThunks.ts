@@ -1,4 +1,4 @@
-import { followDeviceClock, perform, type Action, type Match, type Refusal } from '@handball/shared';
+import { followDeviceClock, perform, unseenStepBackMs, type Action, type Match, type Refusal } from '@handball/shared';
 import { createAction } from '@reduxjs/toolkit';
 import { currentGameSet } from './currentGameSlice';
 import type { DeviceThunk } from './deviceState';
@@ -47,7 +47,7 @@ export const restoreLiveGame =
         if (!match) return;
         const { now } = context();
         dispatch(currentGameSet({ match, now }));
-        // The device's clock was set back while the app was closed; otherwise the game would stand until it caught up.
-        const aheadMs = (match.game.clockRunningSince ?? now) - now;
-        if (aheadMs > 0) dispatch(act(followDeviceClock(aheadMs)));
+        // Had the device's clock been set back while the app was closed, the game would stand until it caught up.
+        const stepMs = unseenStepBackMs(match, now);
+        if (stepMs > 0) dispatch(act(followDeviceClock(stepMs)));
     };

@@ -7,10 +7,10 @@ import { useSizes } from '../gameLayout';
 import { GameText } from '../GameText';
 import { useGameSetup } from '../useGameSetup';
 
+/** Each score has a tile of its own: joined by a colon, the two would read like a second clock. */
 export function TeamStandings() {
     const game = useGameSetup();
     const size = useSizes().score;
-    const digits = [styles.score, { fontSize: size * 0.9, lineHeight: size }];
     return (
         <View style={styles.standings}>
             <View style={styles.row}>
@@ -19,17 +19,18 @@ export function TeamStandings() {
                 ))}
             </View>
             <View style={styles.row}>
-                <OnCourt team="home" />
-                <Text testID="score-home" allowFontScaling={false} style={[digits, styles.homeScore]}>
-                    <Goals team="home" />
-                </Text>
-                <Text allowFontScaling={false} style={digits}>
-                    :
-                </Text>
-                <Text testID="score-away" allowFontScaling={false} style={[digits, styles.awayScore]}>
-                    <Goals team="away" />
-                </Text>
-                <OnCourt team="away" />
+                {TEAMS.map((team) => (
+                    <View key={team} style={[styles.tile, team === 'away' && styles.mirrored]}>
+                        <OnCourt team={team} />
+                        <Text
+                            testID={`score-${team}`}
+                            allowFontScaling={false}
+                            style={[styles.score, { fontSize: size * 0.9, lineHeight: size }]}
+                        >
+                            <Goals team={team} />
+                        </Text>
+                    </View>
+                ))}
             </View>
         </View>
     );
@@ -50,18 +51,26 @@ function OnCourt({ team }: { team: Team }) {
 }
 
 const styles = StyleSheet.create({
-    standings: { gap: 2, paddingHorizontal: 8, paddingTop: 4, paddingBottom: 2 },
-    row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-    score: { color: SCOREBOARD.chalk, fontFamily: DIGITS_FONT },
-    homeScore: { flex: 1, textAlign: 'right', marginRight: -GAP },
-    awayScore: { flex: 1, marginLeft: -GAP },
-    onCourt: {
-        paddingHorizontal: 6,
+    standings: { gap: 2, paddingHorizontal: 8, paddingVertical: 4 },
+    row: { flexDirection: 'row', gap: GAP },
+    tile: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingHorizontal: 3,
         borderRadius: 6,
+        backgroundColor: SCOREBOARD.navyRaised,
+    },
+    mirrored: { flexDirection: 'row-reverse' },
+    score: { flexGrow: 1, color: SCOREBOARD.chalk, fontFamily: DIGITS_FONT, textAlign: 'center' },
+    onCourt: {
+        flexShrink: 1,
+        paddingHorizontal: 5,
+        borderRadius: 4,
         overflow: 'hidden',
         color: SCOREBOARD.chalk,
         fontSize: 13,
-        lineHeight: 30,
+        lineHeight: 28,
         fontWeight: '600',
     },
     short: { color: SCOREBOARD.navy, backgroundColor: SCOREBOARD.amber },

@@ -40,7 +40,7 @@ export function NoticeStrip() {
             {canEnd && (
                 <GameKey
                     testID="end-period"
-                    label="Confirm the end"
+                    label="End the period"
                     detail={period}
                     tone="attention"
                     style={styles.key}
