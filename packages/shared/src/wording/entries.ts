@@ -4,7 +4,7 @@ import { DISQUALIFYING_COUNT, isDisqualified, type Offender, type Reduction } fr
 import type { Entry, EntryType, Game, Match, Team } from '../game/records';
 import { formatClock } from '../game/time';
 import type { TimelineRow } from '../game/timeline';
-import { countOf, ordinal, personLabel, SIDE_LABELS, suspensionLabel, whoLabel } from './labels';
+import { countOf, ordinal, briefPersonLabel, SIDE_LABELS, suspensionLabel, whoLabel } from './labels';
 
 const ENTRY_NOUNS: Record<EntryType, string> = {
     goal: 'goal',
@@ -47,7 +47,9 @@ export function standingText(offender: Offender | undefined): string {
 }
 
 export const reductionsEndedText = (game: Game, reductions: Reduction[]) =>
-    reductions.map((ended) => `${personLabel(game, ended)}${ended.playerReturns ? ' may return' : ': team fills up'}`).join(' · ');
+    reductions
+        .map((ended) => `${briefPersonLabel(game, ended)}${ended.playerReturns ? ' may return' : ': team fills up'}`)
+        .join(' · ');
 
 /** Names what Undo would take back, and whose it is. */
 export function undoOffer(match: Match): { label: string; team?: Team } | undefined {

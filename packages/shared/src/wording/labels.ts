@@ -10,6 +10,18 @@ export const teamName = (game: Game, team: Team) => (team === 'home' ? game.home
 export const teamColor = (game: Game, team: Team) => (team === 'home' ? game.homeColor : game.awayColor);
 export const whoLabel = (who: Who) => (who === 'official' ? 'Official' : `#${who}`);
 export const personLabel = (game: Game, { team, who }: { team: Team; who: Who }) => `${teamName(game, team)} ${whoLabel(who)}`;
+
+const GLANCE_LENGTH = 16;
+const isGlanceable = (game: Game, team: Team) => teamName(game, team).length <= GLANCE_LENGTH;
+
+/** For a line that may be cut short: two long names can begin alike, so the side comes first. */
+export const leadingTeamLabel = (game: Game, team: Team) =>
+    (isGlanceable(game, team) ? '' : `${SIDE_LABELS[team]} · `) + teamName(game, team);
+
+/** For a message that has to fit whole: the side stands in for a long name. */
+export const briefPersonLabel = (game: Game, person: { team: Team; who: Who }) =>
+    isGlanceable(game, person.team) ? personLabel(game, person) : `${SIDE_LABELS[person.team]} ${whoLabel(person.who)}`;
+
 export const scoreLabel = ({ home, away }: Score) => `${home} : ${away}`;
 export const ordinal = (n: number) => `${n}${['st', 'nd', 'rd'][n - 1] ?? 'th'}`;
 export const countOf = (n: number, noun: string) => `${n} ${noun}${n === 1 ? '' : 's'}`;

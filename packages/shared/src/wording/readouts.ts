@@ -6,7 +6,7 @@ import type { Game, Match } from '../game/records';
 import { remainderMs } from '../game/reductions';
 import { formatClock, formatCountdown, SECOND } from '../game/time';
 import { currentTimeout } from '../game/timeouts';
-import { personLabel } from './labels';
+import { briefPersonLabel } from './labels';
 
 /** A playing time as the display shows it. */
 export const shownTimeText = (game: Game, gameTimeMs: number) => formatClock(displayedMs(game, gameTimeMs));
@@ -17,7 +17,7 @@ export const remainderText = ({ game }: Match, reduction: Reduction, now: number
     formatClock(remainderMs(reduction, currentSecondMs(game, now)));
 
 export const returnText = (game: Game, { playerReturns, endGameMs }: Reduction) =>
-    `${playerReturns ? 'back' : 'team fills up'} ${shownTimeText(game, endGameMs)}`;
+    `${playerReturns ? 'back' : 'fills up'} ${shownTimeText(game, endGameMs)}`;
 
 export const stoodForText = ({ game }: Match, now: number) => formatClock(stoodForMs(game, now));
 
@@ -35,7 +35,7 @@ export function correctionPreviewText(match: Match, correction: Correction, now:
         .filter(({ beforeMs, afterMs }) => beforeMs > 0 || afterMs > 0)
         .map(
             ({ reduction, beforeMs, afterMs }) =>
-                `${personLabel(game, reduction)}: ${formatClock(beforeMs)} → ${formatClock(afterMs)}`
+                `${briefPersonLabel(game, reduction)}: ${formatClock(beforeMs)} → ${formatClock(afterMs)}`
         );
     return [`Clock: ${clockText(match, now)} → ${shownTimeText(game, correctedTimeMs(game, correction, now))}`, ...remainders].join(
         '\n'

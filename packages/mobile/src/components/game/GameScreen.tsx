@@ -71,6 +71,7 @@ export function GameScreen() {
                     style={[
                         styles.keys,
                         (wide || coversPanel) && styles.fill,
+                        wide && styles.keyColumn,
                         { backgroundColor: colors.background, paddingBottom: insets.bottom + 8 },
                     ]}
                 >
@@ -93,6 +94,8 @@ const styles = StyleSheet.create({
     columns: { flexDirection: 'row' },
     fill: { flex: 1 },
     keys: { justifyContent: 'flex-end', gap: GAP, paddingHorizontal: 8, paddingTop: GAP },
+    // As narrow as the pad's six keys allow.
+    keyColumn: { minWidth: 344 },
     stack: { gap: GAP },
     hidden: { display: 'none' },
 });

@@ -11,11 +11,7 @@ test('the break counts down and then shows its overrun', () => {
 test('a row says that the player is back, or that the team fills up', () => {
     const game = gameAt('40:00');
     [suspend('home', 7), redCard('home', 8), suspend('away', 'official')].forEach((action) => game.tap(action));
-    expect(game.rows.map((row) => rules.returnText(game.game, row))).toEqual([
-        'back 42:00',
-        'team fills up 42:00',
-        'team fills up 42:00',
-    ]);
+    expect(game.rows.map((row) => rules.returnText(game.game, row))).toEqual(['back 42:00', 'fills up 42:00', 'fills up 42:00']);
 });
 
 test('the pad warns of the third suspension and refuses a fourth', () => {
@@ -67,4 +63,10 @@ test('an edit takes a shirt and a time as people type them, and names what is wr
         who: 'Enter a shirt number, 1–99',
         gameTimeMs: 'Seconds go from 00 to 59',
     });
+});
+
+test('a long team name is led by its side, or replaced by it where a message must fit whole', () => {
+    const game = { ...gameAt('1:00').game, homeName: 'Lions', awayName: 'Handball Club of the Northern Valley II' };
+    expect(rules.TEAMS.map((team) => rules.leadingTeamLabel(game, team))).toEqual(['Lions', `Away · ${game.awayName}`]);
+    expect(rules.TEAMS.map((team) => rules.briefPersonLabel(game, { team, who: 7 }))).toEqual(['Lions #7', 'Away #7']);
 });

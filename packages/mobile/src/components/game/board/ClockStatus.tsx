@@ -1,5 +1,5 @@
 import { DIGITS_FONT, Ticking, useGame } from '@handball/device';
-import { breakText, shownTimeout, stoodForText, teamName, timeoutLeftText, type Match, type Phase } from '@handball/shared';
+import { breakText, shownTimeout, stoodForText, leadingTeamLabel, timeoutLeftText, type Match, type Phase } from '@handball/shared';
 import { StyleSheet, View } from 'react-native';
 import { GameText } from '../GameText';
 
@@ -22,7 +22,7 @@ const STATUS: Record<Phase, Status> = {
 export function ClockStatus({ phase, color }: { phase: Phase; color: string }) {
     const timeoutOf = useGame((match, now) => {
         const timeout = shownTimeout(match, now);
-        return timeout && teamName(match.game, timeout.team);
+        return timeout && leadingTeamLabel(match.game, timeout.team);
     });
     const { words, count }: Status =
         timeoutOf === undefined

@@ -1,5 +1,13 @@
 import { DIGITS_FONT, SCOREBOARD, Ticking, useGame } from '@handball/device';
-import { DISQUALIFYING_COUNT, remainderText, returnText, teamColor, teamName, whoLabel, type Reduction } from '@handball/shared';
+import {
+    DISQUALIFYING_COUNT,
+    remainderText,
+    returnText,
+    teamColor,
+    leadingTeamLabel,
+    whoLabel,
+    type Reduction,
+} from '@handball/shared';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { KitMark } from '../../common/KitMark';
@@ -27,7 +35,7 @@ export function ReductionRow({ reduction }: { reduction: Reduction }) {
             </GameText>
             <View style={styles.words}>
                 <GameText numberOfLines={1} style={[styles.team, ink]}>
-                    {teamName(game, team)}
+                    {leadingTeamLabel(game, team)}
                 </GameText>
                 <GameText numberOfLines={1} style={[styles.returnsAt, { color: colors.onSurfaceVariant }]}>
                     {returnsAt}

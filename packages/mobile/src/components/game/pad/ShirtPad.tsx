@@ -5,7 +5,7 @@ import {
     shirtAfterDigit,
     shirtAfterErase,
     teamColor,
-    teamName,
+    leadingTeamLabel,
     whoLabel,
     type PadMark,
     type Team,
@@ -65,7 +65,7 @@ export function ShirtPad({ team, mark, onClose }: Props) {
                         <GameText testID="pad-second">
                             <Ticking text={(match, now) => padSecondText(match, mark, now)} />
                         </GameText>
-                        {` · ${teamName(game, team)}`}
+                        {` · ${leadingTeamLabel(game, team)}`}
                     </GameText>
                     <GameText
                         testID="pad-message"

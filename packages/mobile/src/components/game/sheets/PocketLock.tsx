@@ -72,7 +72,7 @@ export function PocketLock({ wide, onUnlock }: { wide: boolean; onUnlock: () => 
 const styles = StyleSheet.create({
     cover: { position: 'absolute', inset: 0, justifyContent: 'flex-end', alignItems: 'flex-end' },
     plate: { width: '100%', minHeight: '41%', justifyContent: 'flex-end', gap: 12, padding: 16, backgroundColor: SCOREBOARD.navy },
-    column: { width: '50%', height: '100%' },
+    column: { width: '50%', minWidth: 344, height: '100%' },
     title: { color: SCOREBOARD.amber, fontSize: 22, fontWeight: '700', textAlign: 'center' },
     explanation: { color: SCOREBOARD.chalkDim, fontSize: 15, textAlign: 'center' },
     track: { height: THUMB, justifyContent: 'center', borderRadius: THUMB / 2, backgroundColor: SCOREBOARD.navyRaised },
