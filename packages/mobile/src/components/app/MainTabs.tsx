@@ -1,9 +1,10 @@
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { Icon, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLaunchIntoGame } from '../../hooks/useLaunchIntoGame';
 import { HEADER_OPTIONS } from '../../styles/theme';
+import { Glyph } from '../common/Glyph';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -42,7 +43,7 @@ export function MainTabs() {
                         tabBarButtonTestID: testID,
                         tabBarAccessibilityLabel: title,
                         tabBarIcon: ({ focused }) => (
-                            <Icon
+                            <Glyph
                                 source={focused ? icon : `${icon}-outline`}
                                 size={24}
                                 color={focused ? colors.primary : colors.onSurfaceVariant}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 import { ActionButton } from './ActionButton';
+import { Glyph } from './Glyph';
 
 interface Props {
     icon: string;
@@ -13,7 +14,7 @@ export function EmptyNote({ icon, title, message, action }: Props) {
     const { colors } = useTheme();
     return (
         <View style={styles.note}>
-            <Icon source={icon} size={56} color={colors.outline} />
+            <Glyph source={icon} size={56} color={colors.outline} />
             <Text variant="titleMedium" style={styles.centred}>
                 {title}
             </Text>

@@ -1,7 +1,8 @@
 import { inkOn, SCOREBOARD, useBounceGuard, type BounceGuard } from '@handball/device';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon, useTheme, type MD3Theme } from 'react-native-paper';
+import { useTheme, type MD3Theme } from 'react-native-paper';
 import { RADIUS, TOUCH } from '../../styles/theme';
+import { Glyph } from '../common/Glyph';
 import { GameText } from './GameText';
 
 type Tone = 'plain' | 'strong' | 'attention' | 'danger' | 'onBoard' | { kit: string };
@@ -70,7 +71,7 @@ export function GameKey({
                 disabled && styles.disabled,
             ]}
         >
-            {icon !== undefined && <Icon source={icon} size={24} color={color} />}
+            {icon !== undefined && <Glyph source={icon} size={24} color={color} />}
             {label !== undefined && (
                 <GameText numberOfLines={2} selectable={false} style={[styles.label, { color, fontSize }]}>
                     {/* The space keeps the two lines apart when they are read as one name. */}

@@ -15,7 +15,7 @@ import { TopBar } from './board/TopBar';
 import { MainRow } from './controls/MainRow';
 import { NoticeStrip } from './controls/NoticeStrip';
 import { TeamKeys } from './controls/TeamKeys';
-import { SizesContext, sizesFor } from './gameLayout';
+import { showsStandings, SizesContext, sizesFor } from './gameLayout';
 import { OpenSheet, type Sheet } from './sheets/OpenSheet';
 import { PocketLock } from './sheets/PocketLock';
 import { ThirdSuspensionBanner } from './sheets/ThirdSuspensionBanner';
@@ -36,13 +36,14 @@ export function GameScreen() {
     const wide = width > height;
     // The pad and the banner take the keys' place. The other sheets need the panel's too, unless it has its own column.
     const coversPanel = !wide && !third && sheet !== undefined && sheet.kind !== 'pad';
+    const sizes = sizesFor(height - insets.top - insets.bottom, !wide && !third && sheet?.kind === 'pad');
     const lock = () => {
         close();
         setLocked(true);
     };
 
     return (
-        <SizesContext value={sizesFor(height - insets.top - insets.bottom)}>
+        <SizesContext value={sizes}>
             <View
                 role="main"
                 style={[
@@ -55,7 +56,9 @@ export function GameScreen() {
                     <SaveWarning />
                     <TopBar blocked={locked || third !== undefined} onLeave={leave} onLock={lock} onOpen={setSheet} />
                     <ClockFace disabled={locked || third !== undefined} onPress={() => setSheet({ kind: 'correction' })} />
-                    <TeamStandings />
+                    <View style={!showsStandings(sizes) && styles.hidden}>
+                        <TeamStandings />
+                    </View>
                     <View
                         style={[
                             styles.fill,

@@ -2,8 +2,9 @@ import { inkOn } from '@handball/device';
 import { SIDE_LABELS, type Team } from '@handball/shared';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { KIT_COLORS } from '../../styles/kitColors';
+import { Glyph } from '../common/Glyph';
 
 interface Props {
     team: Team;
@@ -30,7 +31,7 @@ export function KitPicker({ team, color, onChange, children }: Props) {
                         style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
                     >
                         <View style={[styles.swatch, { backgroundColor: hex, borderColor: colors.outline }]}>
-                            {hex === color && <Icon source="check-bold" size={20} color={inkOn(hex)} />}
+                            {hex === color && <Glyph source="check-bold" size={20} color={inkOn(hex)} />}
                         </View>
                     </Pressable>
                 ))}

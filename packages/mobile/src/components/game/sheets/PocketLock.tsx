@@ -1,9 +1,9 @@
 import { SCOREBOARD } from '@handball/device';
 import { useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../../state/hooks';
+import { Glyph } from '../../common/Glyph';
 import { GameText } from '../GameText';
 
 const THUMB = 64;
@@ -61,7 +61,7 @@ export function PocketLock({ wide, onUnlock }: { wide: boolean; onUnlock: () => 
                         Slide to unlock
                     </GameText>
                     <View style={[styles.thumb, { transform: [{ translateX: offset }] }]}>
-                        <Icon source="chevron-double-right" size={32} color={SCOREBOARD.navy} />
+                        <Glyph source="chevron-double-right" size={32} color={SCOREBOARD.navy} />
                     </View>
                 </View>
             </View>
