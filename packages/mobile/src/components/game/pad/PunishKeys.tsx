@@ -1,4 +1,4 @@
-import { readNow, useGame } from '@handball/device';
+import { readNow, useGame, useTicking } from '@handball/device';
 import {
     BENCH_ADVICE_TEXT,
     benchAlreadySuspended,
@@ -13,7 +13,6 @@ import {
     type Action,
     type Offence,
 } from '@handball/shared';
-import { shallowEqual } from 'react-redux';
 import { useAct } from '../../../hooks/useAct';
 import { useAsk } from '../../../hooks/useAsk';
 import { useAppDispatch } from '../../../state/hooks';
@@ -30,7 +29,9 @@ export function PunishKeys({ offence, onDone }: { offence?: Offence; onDone: () 
     const game = useGameSetup();
     const canPunish = useGame((match, now) => offence !== undefined && isAllowed(match, punish('suspension', offence), now));
     const canExtend = useGame((match, now) => offence !== undefined && isAllowed(match, extendReduction(offence), now));
-    const suspendText = useGame((match, now) => suspendKeyText(match, offence, now), shallowEqual);
+    // "In the same second" changes with the display, between the store's milestones.
+    const suspendLabel = useTicking((match, now) => suspendKeyText(match, offence, now).label);
+    const suspendDetail = useTicking((match, now) => suspendKeyText(match, offence, now).detail ?? '');
 
     const record = (action: Action) => {
         perform(action);
@@ -86,7 +87,8 @@ export function PunishKeys({ offence, onDone }: { offence?: Offence; onDone: () 
             />
             <GameKey
                 testID="pad-suspend"
-                {...suspendText}
+                label={suspendLabel}
+                detail={suspendDetail}
                 tone="attention"
                 guard="closing"
                 disabled={!canPunish}
