@@ -6,7 +6,7 @@ import type { Game } from './support/game';
 import { makeMove } from './support/replay';
 import { expect, test } from './support/test';
 
-const { REPLAYS_DIR } = process.env;
+const REPLAYS_DIR = process.env.REPLAYS_DIR;
 const PRESETS = { 1800: 'senior', 1500: 'youth-25', 1200: 'youth-20' };
 // Between them: direct red cards, an official's suspension and both youth formats.
 const MATCHES = ['match-074.json', 'match-097.json', 'match-114.json', 'match-122.json'];

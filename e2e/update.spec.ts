@@ -6,6 +6,7 @@ import { test as base, expect } from './support/test';
 
 // A copy of the build on a server of its own, since the test publishes a new version into it.
 const test = base.extend<{ site: string }>({
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
     site: async ({}, provide, { outputDir }) => {
         const site = join(outputDir, 'site');
         cpSync(process.env.WEB_DIR || 'dist/web', site, { recursive: true });
