@@ -1,0 +1,9 @@
+const paper = require('react-native-paper/lib/mappings.json');
+
+const theme = (name) => ({ path: 'lib/module/styles/themes', name });
+
+// Paper's Babel plugin does not know where these lie, and one name that it misses brings in the whole library.
+module.exports = {
+    ...paper,
+    mappings: { ...paper.mappings, MD3LightTheme: theme('MD3LightTheme'), MD3DarkTheme: theme('MD3DarkTheme') },
+};
