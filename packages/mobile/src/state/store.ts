@@ -4,12 +4,14 @@ import { historySlice } from './games/historySlice';
 import { noticeSlice } from './notices/noticeSlice';
 import { preferencesSlice } from './settings/preferencesSlice';
 import { setupFormSlice } from './setup/setupFormSlice';
+import { reviewsSlice } from './study/reviewsSlice';
 
 const reducer = combineReducers({
     ...deviceReducers,
     history: historySlice.reducer,
     notice: noticeSlice.reducer,
     settings: preferencesSlice.reducer,
+    reviews: reviewsSlice.reducer,
     setupForm: setupFormSlice.reducer,
 });
 

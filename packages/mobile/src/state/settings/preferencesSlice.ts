@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, settingsSchema, versionedFormat, type Settings } from '@handball/shared';
+import { DEFAULT_SETTINGS, settingsSchema, versionedFormat, withSettingsChanged, type Settings } from '@handball/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AppThunk } from '../store';
 
@@ -20,12 +20,17 @@ export const restoreSettings =
         if (settings) dispatch(settingsSet(settings));
     };
 
-export const changeSettings =
-    (change: Partial<Settings>): AppThunk =>
-    (dispatch, getState, { vault, context }) => {
-        const { now } = context();
-        const before = getState().settings;
-        const settings = { ...before, ...change, updatedAt: Math.max(now, before.updatedAt + 1) };
+/** Stores settings as they are, stamps included. */
+export const storeSettings =
+    (settings: Settings): AppThunk =>
+    (dispatch, _, { vault }) => {
         void vault.write(KEY, settingsFormat, settings);
         dispatch(settingsSet(settings));
+    };
+
+export const changeSettings =
+    (change: Partial<Settings>): AppThunk =>
+    (dispatch, getState, { context }) => {
+        const { now } = context();
+        dispatch(storeSettings(withSettingsChanged(getState().settings, change, now)));
     };
