@@ -6,6 +6,7 @@ export * from './session/SessionGate';
 export * from './state/currentGameSlice';
 export * from './state/deviceState';
 export * from './state/gameThunks';
+export * from './state/receiveChanges';
 export * from './storage/gameShelf';
 export * from './storage/vault';
 export * from './styles/palette';
