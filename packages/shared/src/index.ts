@@ -44,6 +44,7 @@ export * from './settings/settings';
 export * from './storage/matchFormat';
 export * from './storage/versioned';
 export * from './study/reviewState';
+export * from './tier/localReceipt';
 export * from './tier/tier';
 export * from './wording/entries';
 export * from './wording/labels';

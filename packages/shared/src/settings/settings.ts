@@ -39,6 +39,8 @@ export const settingsSchema = sharedSettingsSchema.extend({
     purchaseReceiptId: z.string().optional(),
     /** Counted on each device, and not from the stored games: deleting one that was played gives nothing back. */
     freeGamesUsed: z.number().int().min(0).default(0),
+    /** The games that this device counted, as opposed to those that came from another. */
+    freeGameIds: z.array(idSchema).default([]),
 });
 
 export type SharedSettings = z.infer<typeof sharedSettingsSchema>;

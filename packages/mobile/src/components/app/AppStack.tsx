@@ -22,6 +22,7 @@ export function AppStack() {
                         options={{ headerShown: false, gestureEnabled: false, animation: 'none', title: 'Game' }}
                     />
                     <Stack.Screen name="game/[id]/summary" options={{ title: 'Summary' }} />
+                    <Stack.Screen name="upgrade" />
                 </Stack>
                 <NoticeBar />
             </AskHost>

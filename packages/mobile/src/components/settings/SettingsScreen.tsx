@@ -1,29 +1,14 @@
-import { List, Switch } from 'react-native-paper';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { changeSettings } from '../../state/settings/preferencesSlice';
 import { Page } from '../common/Page';
+import { AboutSection } from './AboutSection';
+import { GameSection } from './GameSection';
+import { PurchaseSection } from './PurchaseSection';
 
 export function SettingsScreen() {
-    const dispatch = useAppDispatch();
-    const stops = useAppSelector((state) => state.settings.stopClockForPunishments);
     return (
         <Page flush>
-            <List.Section>
-                <List.Subheader>During a game</List.Subheader>
-                <List.Item
-                    title="Stop the clock for punishments"
-                    titleNumberOfLines={2}
-                    description="“+2 min” also stops the clock (2:8)"
-                    right={() => (
-                        <Switch
-                            testID="stop-for-punishments"
-                            aria-label="Stop the clock for punishments"
-                            value={stops}
-                            onValueChange={(stopClockForPunishments) => dispatch(changeSettings({ stopClockForPunishments }))}
-                        />
-                    )}
-                />
-            </List.Section>
+            <GameSection />
+            <PurchaseSection />
+            <AboutSection />
         </Page>
     );
 }

@@ -2,6 +2,7 @@ import { matchStored, selectLiveMatch } from '@handball/device';
 import { listingOf, startOf, type Listing, type Match } from '@handball/shared';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '../store';
+import { gameDeleted } from './deleteGame';
 
 interface HistoryState {
     /** Read when a list first needs it, never at launch. */
@@ -27,9 +28,13 @@ export const historySlice = createSlice({
         },
     },
     extraReducers: (builder) =>
-        builder.addCase(matchStored, (state, { payload: { match, before } }) => {
-            if (isListed(match, before)) state.byId[match.game.id] = listingOf(match);
-        }),
+        builder
+            .addCase(matchStored, (state, { payload: { match, before } }) => {
+                if (isListed(match, before)) state.byId[match.game.id] = listingOf(match);
+            })
+            .addCase(gameDeleted, (state, { payload: { id } }) => {
+                delete state.byId[id];
+            }),
 });
 
 export const loadHistory =
