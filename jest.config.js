@@ -1,6 +1,9 @@
 const path = require('node:path');
 const expoPreset = require('jest-expo/jest-preset');
 
+// A zone with daylight saving, the same on every machine.
+process.env.TZ = 'Europe/Berlin';
+
 const testMatch = ['**/__tests__/**/*.test.[jt]s?(x)'];
 // Jest runs CommonJS, so import() has to become a require().
 const plugins = ['@babel/plugin-transform-dynamic-import'];
