@@ -121,3 +121,19 @@ test('the second half can be shown from 0:00, while the log stays continuous', a
     await phone.tap('clock', 'display-continuous');
     await game.expectClock('42:01');
 });
+
+test('the display is kept awake on the Game screen, and let go on leaving it', async ({ phone }) => {
+    await phone.tap('leave-game');
+    await phone.page.evaluate(() => {
+        window.wakeLocks = 0;
+        navigator.wakeLock.request = async () => {
+            window.wakeLocks++;
+            return { release: () => window.wakeLocks-- };
+        };
+    });
+    const held = () => phone.page.evaluate(() => window.wakeLocks);
+    await phone.tap('resume-game');
+    await expect.poll(held).toBe(1);
+    await phone.tap('leave-game');
+    await expect.poll(held).toBe(0);
+});

@@ -74,3 +74,15 @@ test('during a game, New game offers to resume or end it', async ({ phone, game 
     await phone.tap('game-card');
     await expect(phone.get('final-score')).toHaveText('1 : 0');
 });
+
+test('the chosen colours and throw-off reach the game and its summary', async ({ phone }) => {
+    await phone.tap('new-game', 'home-color-white', 'away-color-pink');
+    await phone.get('home-name').fill('Lions');
+    await phone.get('away-name').fill('Otters');
+    await phone.get('starts-at').fill('2026-03-15T19:45');
+    await phone.tap('create-game');
+    await expect(phone.get('goal-home')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+    await expect(phone.get('goal-away')).toHaveCSS('background-color', 'rgb(244, 143, 177)');
+    await phone.tap('game-menu', 'abandon-game', 'confirm');
+    await expect(phone.text('Sun 15 Mar 2026, 19:45')).toBeVisible();
+});
