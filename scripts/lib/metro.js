@@ -11,6 +11,8 @@ module.exports = function metroConfig(projectRoot) {
 
     // Metro inlines an app's routes and settings into library files, so two apps must not share cached ones.
     config.cacheVersion = fs.readFileSync(path.join(projectRoot, 'app.json'), 'utf8');
+    // The sync server's address is inlined too, and Metro would keep the one that it saw first.
+    config.cacheVersion += process.env.EXPO_PUBLIC_SYNC_URL ?? '';
 
     // A module runs when it is first used, not when it is imported.
     config.transformer.getTransformOptions = async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } });

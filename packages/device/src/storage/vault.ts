@@ -11,12 +11,15 @@ export interface StorageHealth {
     newer: number;
 }
 
+type WriteListener = (name: string, removing: boolean) => void;
+
 export type Vault = ReturnType<typeof createVault>;
 
 /** Versioned values under one prefix. What cannot be read is never overwritten. */
 export function createVault(backend: Backend, prefix: string, report: (health: Partial<StorageHealth>) => void) {
     const queue = createWriteQueue(backend, (saveFailing) => report({ saveFailing }));
     const untouchable = new Set<string>();
+    const writeListeners = new Set<WriteListener>();
     const found = { damaged: new Set<string>(), newer: new Set<string>() };
 
     function note(problem: keyof typeof found, key: string) {
@@ -53,7 +56,11 @@ export function createVault(backend: Backend, prefix: string, report: (health: P
         }
     }
 
-    const put = async (name: string, text: string | null) => !untouchable.has(prefix + name) && queue.put(prefix + name, text);
+    async function put(name: string, text: string | null) {
+        if (untouchable.has(prefix + name)) return false;
+        writeListeners.forEach((listener) => listener(name, text === null));
+        return queue.put(prefix + name, text);
+    }
 
     return {
         read: <T>(name: string, decode: Decoder<T>) => readKey(prefix + name, decode),
@@ -74,6 +81,11 @@ export function createVault(backend: Backend, prefix: string, report: (health: P
         /** Resolves to whether it is stored yet. A failed write is reported and retried, so callers need not wait. */
         write: <T>(name: string, format: Format<T>, value: T) => put(name, format.encode(value)),
         remove: (name: string) => put(name, null),
+        /** What the listener writes goes to storage ahead of the write that it hears of. Returns what ends the listening. */
+        beforeEachWrite(listener: WriteListener) {
+            writeListeners.add(listener);
+            return () => void writeListeners.delete(listener);
+        },
         close: queue.close,
     };
 }

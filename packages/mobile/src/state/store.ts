@@ -5,6 +5,7 @@ import { noticeSlice } from './notices/noticeSlice';
 import { preferencesSlice } from './settings/preferencesSlice';
 import { setupFormSlice } from './setup/setupFormSlice';
 import { reviewsSlice } from './study/reviewsSlice';
+import { syncSlice } from './sync/syncSlice';
 
 const reducer = combineReducers({
     ...deviceReducers,
@@ -13,6 +14,7 @@ const reducer = combineReducers({
     settings: preferencesSlice.reducer,
     reviews: reviewsSlice.reducer,
     setupForm: setupFormSlice.reducer,
+    sync: syncSlice.reducer,
 });
 
 export const createPhoneStore = (services: Services) =>

@@ -20,17 +20,18 @@ export const restoreSettings =
         if (settings) dispatch(settingsSet(settings));
     };
 
-/** Stores settings as they are, stamps included. */
+/** Stores settings as they are, stamps included. Resolves to whether they are stored yet. */
 export const storeSettings =
-    (settings: Settings): AppThunk =>
+    (settings: Settings): AppThunk<Promise<boolean>> =>
     (dispatch, _, { vault }) => {
-        void vault.write(KEY, settingsFormat, settings);
+        const stored = vault.write(KEY, settingsFormat, settings);
         dispatch(settingsSet(settings));
+        return stored;
     };
 
 export const changeSettings =
     (change: Partial<Settings>): AppThunk =>
     (dispatch, getState, { context }) => {
         const { now } = context();
-        dispatch(storeSettings(withSettingsChanged(getState().settings, change, now)));
+        void dispatch(storeSettings(withSettingsChanged(getState().settings, change, now)));
     };
