@@ -3,7 +3,7 @@ import { createAction } from '@reduxjs/toolkit';
 import { currentGameSet } from './currentGameSlice';
 import type { DeviceThunk } from './deviceState';
 
-/** Follows every write of a game, for whatever keeps a list or a copy of them. */
+/** Follows every write of a game, for whatever keeps a list or a copy of them. Only the current game has a `before`. */
 export const matchStored = createAction<{ match: Match; before?: Match }>('games/matchStored');
 
 /** Writes a game and makes it the one that this device runs. The write starts before anything is drawn. */

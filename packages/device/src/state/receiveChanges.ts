@@ -36,7 +36,7 @@ export const receiveChanges =
             const saved = games.save(match);
             if (match === before) return saved;
             if (current) dispatch(currentGameSet({ match, now }));
-            dispatch(matchStored({ match, before }));
+            dispatch(matchStored({ match, before: current }));
             return saved;
         }
 

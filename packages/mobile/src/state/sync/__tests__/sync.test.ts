@@ -1,3 +1,4 @@
+import { receiveChanges } from '@handball/device';
 import { encodeVersioned, SENIOR_PRESET } from '@handball/shared';
 import { createMemorySync, SyncFailure } from '@handball/shared/src/sync';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -306,7 +307,11 @@ describe('failures', () => {
 
 describe('pulling', () => {
     test('events that come a page before their game outlast a restart', async () => {
-        const id = await a.play(1100);
+        const id = await a.play(1);
+        const match = await a.load(id);
+        const goal = match.events.find(({ type }) => type === 'goal');
+        const events = Array.from({ length: 1099 }, (_, index) => ({ ...goal, id: `goal-${index}` }));
+        await a.run(receiveChanges(id, { events }));
         await a.turnOn();
         const mend = cutAfterFirstPage(b);
         await b.turnOn();
