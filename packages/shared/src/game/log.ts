@@ -1,4 +1,4 @@
-import { isEntryType, type Entry, type GameEvent, type Match, type Who } from './records';
+import { isEntryType, type Device, type Entry, type GameEvent, type Match, type Who } from './records';
 
 /** An entry's lasting identity: restoring a deleted entry gives it a new id, but not a new key. */
 export const keyOf = (event: GameEvent) => event.firstId ?? event.id;
@@ -12,6 +12,15 @@ export const isEntry = (event: GameEvent): event is Entry => isEntryType(event.t
 export const isPunishment = (event: GameEvent) => event.type === 'suspension' || event.type === 'disqualification';
 
 export const byOrderOfEntry = (a: GameEvent, b: GameEvent) => orderOf(a) - orderOf(b) || (keyOf(a) < keyOf(b) ? -1 : 1);
+
+/** Whether the device that made `event` held `other` by then. The link delivers one device's events without gaps. */
+export const hadSeen = (event: GameEvent, other: GameEvent) =>
+    orderOf(other) <= (other.deviceOrigin === event.deviceOrigin ? orderOf(event) : (event.sawUpTo ?? -1));
+
+export function latestFromOtherDevice({ events }: Match, device: Device): number | undefined {
+    const latest = events.reduce((most, event) => (event.deviceOrigin === device ? most : Math.max(most, orderOf(event))), -1);
+    return latest < 0 ? undefined : latest;
+}
 
 /** The one order of the log, the same on every device. */
 export const byPlayingTime = (a: GameEvent, b: GameEvent) =>

@@ -2,7 +2,7 @@ import { currentSecondMs } from './clock';
 import { HIGHEST_SHIRT, type Game, type Who } from './records';
 import { SECOND } from './time';
 
-const MARK_HOLDS_MS = 30 * SECOND;
+export const MARK_HOLDS_MS = 30 * SECOND;
 
 /** The clock at the moment "+2 min" was tapped: the punishment dates from then, not from when its number is typed. */
 export interface PadMark {

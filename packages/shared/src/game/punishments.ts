@@ -2,6 +2,7 @@ import { groupsOf, type Group } from '../groups';
 import { byOrderOfEntry, byPlayingTime, entriesOf, isPunishment, keyOf, oncePerLog, reductionStartOf, whoOf } from './log';
 import type { Entry, Match, Team, Who } from './records';
 import { SECOND } from './time';
+import { twinsAmong, withoutTwins } from './twins';
 
 export const DISQUALIFYING_COUNT = 3;
 
@@ -23,8 +24,10 @@ export interface Reduction {
 
 /** What one punishment in the log comes to. */
 export interface Verdict {
-    /** False for a punishment that stands after its player's disqualification. */
+    /** False for a punishment that stands after its player's disqualification, and for a twin. */
     counted: boolean;
+    /** The watch's record of a suspension that the phone recorded too. */
+    twin?: boolean;
     /** Which of the player's, or the bench's, suspensions this is. Absent when it is none. */
     suspensionNumber?: number;
     disqualifies?: boolean;
@@ -124,7 +127,10 @@ function openReduction(entry: Entry, lengthMs: number): Reduction {
 function judgeOffender(punishments: Group<Entry>, lengthMs: number, verdicts: Map<string, Verdict>): Offender {
     const [first] = punishments;
     const offender: Offender = { team: first.team, who: whoOf(first), suspensions: [], disqualifications: [], reductions: [] };
-    for (const incident of incidentsOf(punishments, lengthMs)) judgeIncident(offender, incident, lengthMs, verdicts);
+    const twins = twinsAmong(punishments);
+    for (const key of twins.keys()) verdicts.set(key, { counted: false, twin: true });
+    for (const incident of incidentsOf(withoutTwins(punishments, twins), lengthMs))
+        judgeIncident(offender, incident, lengthMs, verdicts);
     if (offender.who === 'official' || isDisqualified(offender)) return offender;
     for (const reduction of offender.reductions) {
         const { endGameMs } = reduction;

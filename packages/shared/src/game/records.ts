@@ -5,7 +5,16 @@ import { rulePresetSchema } from '../presets/rulePreset';
 
 export const TEAMS = ['home', 'away'] as const;
 export const ENTRY_TYPES = ['goal', 'suspension', 'disqualification', 'timeout'] as const;
-export const CHANGEABLE_FIELDS = ['type', 'team', 'shirt', 'period', 'gameTimeMs', 'startOffsetMs', 'beforeThrowOff'] as const;
+export const CHANGEABLE_FIELDS = [
+    'type',
+    'team',
+    'shirt',
+    'period',
+    'gameTimeMs',
+    'startOffsetMs',
+    'beforeThrowOff',
+    'countedAnyway',
+] as const;
 export const HIGHEST_SHIRT = 99;
 export const MAX_EXTRA_TIMES = 2;
 
@@ -83,6 +92,12 @@ export const gameEventSchema = z
         beforeThrowOff: z.boolean().optional(),
         /** A clock event that records a correction, not a tap on Start or Stop. */
         correction: z.boolean().optional(),
+        /** The place, in the order of entry, of the latest event that had arrived from the other device. */
+        sawUpTo: epochMsSchema.optional(),
+        /** A merge moved the entry to `toMs`, which is what the winning clock showed at `wallTime`. */
+        retimed: z.object({ wallTime: epochMsSchema, toMs: countSchema }).optional(),
+        /** The referee has said that this is no twin of a suspension from the other device. */
+        countedAnyway: z.boolean().optional(),
     })
     .refine((event) => event.team !== undefined || !isEntryType(event.type), { path: ['team'], message: 'Required' });
 

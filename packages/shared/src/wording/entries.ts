@@ -17,6 +17,7 @@ const ENTRY_NOUNS: Record<EntryType, string> = {
 export function entryText(game: Game, { entry, verdict }: TimelineRow): string {
     if (!verdict) return entry.type === 'goal' ? 'Goal' : 'Team time-out';
     const who = whoLabel(whoOf(entry));
+    if (verdict.twin) return `${who} suspension: also entered on the watch, counted once`;
     if (!verdict.counted) return `${who} ${ENTRY_NOUNS[entry.type]}: not counted, already disqualified`;
     const { suspensionNumber, disqualifies, doubles } = verdict;
     const suspension = suspensionNumber ? `${ordinal(suspensionNumber)} suspension` : 'further offence';

@@ -1,6 +1,6 @@
 import { currentSecondMs } from '../clock';
-import { entriesOf, isEntry, isPunishment, reductionStartOf } from '../log';
-import type { Clock, GameEvent, Match } from '../records';
+import { entriesOf, isEntry, isPunishment, latestFromOtherDevice, reductionStartOf } from '../log';
+import type { Clock, Game, GameEvent, Match } from '../records';
 import type { Refusal, Turn } from './action';
 
 /** Deleted entries count too. It keeps a stored game well under the 2 MB that Android reads as one value. */
@@ -22,6 +22,7 @@ export function withEvent(match: Match, turn: Turn, facts: Pick<GameEvent, 'type
         updatedAt: turn.stamp,
         order: turn.stamp === turn.now ? undefined : turn.stamp,
         deviceOrigin: turn.device,
+        sawUpTo: latestFromOtherDevice(match, turn.device),
         deleted: false,
         ...facts,
     };
@@ -73,15 +74,20 @@ export function withAnchor(match: Match, turn: Turn, change: Partial<Clock>, eve
 export const oneMoreJump = ({ game }: Match) => ({ clockJumps: game.clockJumps + 1 });
 
 /** No entry and no reduction may start after the clock, or a remainder would exceed its length. */
+export function pulledBackToClock(entry: GameEvent, game: Game, now: number): Partial<GameEvent> | undefined {
+    const second = currentSecondMs(game, now);
+    const startMs = reductionStartOf(entry);
+    if (entry.gameTimeMs <= second && startMs <= second && entry.period <= game.period) return undefined;
+    const gameTimeMs = Math.min(entry.gameTimeMs, second);
+    const startOffsetMs = Math.min(startMs, second) - gameTimeMs || undefined;
+    return { gameTimeMs, startOffsetMs, period: Math.min(entry.period, game.period) };
+}
+
 export function withNothingAhead(match: Match, turn: Turn): Match {
-    const second = currentSecondMs(match.game, turn.now);
     const changes = new Map<string, Partial<GameEvent>>();
     for (const entry of entriesOf(match)) {
-        const startMs = reductionStartOf(entry);
-        if (entry.gameTimeMs <= second && startMs <= second && entry.period <= match.game.period) continue;
-        const gameTimeMs = Math.min(entry.gameTimeMs, second);
-        const startOffsetMs = Math.min(startMs, second) - gameTimeMs || undefined;
-        changes.set(entry.id, { gameTimeMs, startOffsetMs, period: Math.min(entry.period, match.game.period) });
+        const change = pulledBackToClock(entry, match.game, turn.now);
+        if (change) changes.set(entry.id, change);
     }
     return withChanges(match, turn, changes);
 }

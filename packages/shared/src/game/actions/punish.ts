@@ -31,6 +31,7 @@ export function reductionJoinedBy(match: Match, offence: Offence, now: number): 
     return entriesInSameSecond(match, offence, now)
         .filter(({ startOffsetMs }) => !startOffsetMs)
         .map((entry) => verdicts.get(keyOf(entry))?.reduction)
+        .filter((reduction) => reduction !== undefined)
         .pop();
 }
 
