@@ -5,6 +5,7 @@ import { noticeShown } from './notices/noticeSlice';
 import { restoreSettings } from './settings/preferencesSlice';
 import { createPhoneStore, type PhoneStore } from './store';
 import { startSync } from './sync/startSync';
+import { startWatchLink } from './watch/startWatchLink';
 
 export const PHONE_PLAN: SessionPlan<PhoneStore> = {
     device: 'phone',
@@ -12,7 +13,7 @@ export const PHONE_PLAN: SessionPlan<PhoneStore> = {
     createStore: createPhoneStore,
     restore: (store) => store.dispatch(restoreSettings()),
     start(store, services) {
-        const stops = [SYNC_URL ? startSync(store, services, SYNC_URL) : undefined];
+        const stops = [startWatchLink(store, services), SYNC_URL ? startSync(store, services, SYNC_URL) : undefined];
         return () => stops.forEach((stop) => stop?.());
     },
     onAlerts(store, alerts, { match }) {

@@ -1,4 +1,4 @@
-import { deviceReducers, type Services } from '@handball/device';
+import { deviceReducers, linkSlice, type Services } from '@handball/device';
 import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { historySlice } from './games/historySlice';
 import { noticeSlice } from './notices/noticeSlice';
@@ -15,6 +15,7 @@ const reducer = combineReducers({
     reviews: reviewsSlice.reducer,
     setupForm: setupFormSlice.reducer,
     sync: syncSlice.reducer,
+    watchLink: linkSlice.reducer,
 });
 
 export const createPhoneStore = (services: Services) =>

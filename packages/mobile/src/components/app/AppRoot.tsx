@@ -1,6 +1,5 @@
-import { SessionGate } from '@handball/device';
+import { SessionGate, useFontsReady } from '@handball/device';
 import { StatusBar } from 'expo-status-bar';
-import { useFontsReady } from '../../hooks/useFontsReady';
 import { PHONE_PLAN } from '../../state/phonePlan';
 import { AppStack } from './AppStack';
 import { FullScreenNote } from './FullScreenNote';

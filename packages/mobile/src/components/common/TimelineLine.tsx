@@ -9,7 +9,7 @@ import { KitMark } from './KitMark';
 export function TimelineLine({ game, row }: { game: Game; row: TimelineRow }) {
     const { colors } = useTheme();
     const { entry, verdict, score } = row;
-    const serious = verdict?.disqualifies || verdict?.counted === false;
+    const serious = verdict?.disqualifies || (verdict?.counted === false && !verdict.twin);
     return (
         <View style={styles.line}>
             <Text style={styles.time}>{formatClock(entry.gameTimeMs)}</Text>

@@ -1,10 +1,10 @@
 import { useGame } from '@handball/device';
-import { deleteEntry, timelineOf, type TimelineRow } from '@handball/shared';
+import { countTwin, deleteEntry, timelineOf, type TimelineRow } from '@handball/shared';
 import { useState } from 'react';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useAct } from '../../../hooks/useAct';
-import { GAP, RADIUS } from '../../../styles/theme';
+import { GAP, RADIUS, TOUCH } from '../../../styles/theme';
 import { TimelineLine } from '../../common/TimelineLine';
 import { GameKey } from '../GameKey';
 import { GameText } from '../GameText';
@@ -74,6 +74,15 @@ function LogRow({ row, open, onPress, onEdit }: RowProps) {
             >
                 <TimelineLine game={game} row={row} />
             </Pressable>
+            {row.verdict?.twin && (
+                <GameKey
+                    testID="count-twin"
+                    label="Count it after all"
+                    guard="closing"
+                    style={styles.countTwin}
+                    onPress={() => perform(countTwin(row.key))}
+                />
+            )}
             {open && (
                 <KeyRow>
                     <GameKey
@@ -94,6 +103,7 @@ function LogRow({ row, open, onPress, onEdit }: RowProps) {
 const styles = StyleSheet.create({
     row: { paddingHorizontal: GAP },
     open: { paddingBottom: GAP, borderRadius: RADIUS },
+    countTwin: { height: TOUCH, marginBottom: GAP },
     pressed: { opacity: 0.6 },
     empty: { padding: 24, fontSize: 15, textAlign: 'center' },
 });
