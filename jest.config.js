@@ -46,5 +46,5 @@ const appProject = (name) => ({
 
 module.exports = {
     testTimeout: 60_000,
-    projects: [nodeProject('shared'), nodeProject('api'), appProject('device'), appProject('mobile')],
+    projects: [nodeProject('shared'), nodeProject('api'), appProject('device'), appProject('mobile'), nodeProject('watch')],
 };

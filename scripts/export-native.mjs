@@ -7,5 +7,6 @@ import { tempDir } from './lib/temp-dir.mjs';
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 
 for (const app of APPS) {
-    runExpo(app, ['export', '--platform', 'ios', '--platform', 'android', '--output-dir', tempDir(), ...bytecode]);
+    const platforms = app.platforms.flatMap((platform) => ['--platform', platform]);
+    runExpo(app, ['export', ...platforms, '--output-dir', tempDir(), ...bytecode]);
 }

@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { WatchRoot } from './components/app/WatchRoot';
+
+registerRootComponent(WatchRoot);
