@@ -25,7 +25,7 @@ export function ThirdSuspensionWarning({ entry }: { entry: Entry }) {
                 label="OK"
                 spoken="OK, red card shown"
                 fill={COLORS.ink}
-                guard="closing"
+                guard="once"
                 style={styles.dismiss}
                 onPress={() => dispatch(act(acknowledgeThird))}
             />
