@@ -25,7 +25,7 @@ export function entryText(game: Game, { entry, verdict }: TimelineRow): string {
     return `${who} ${what}${disqualifies ? ' — disqualification' : ''}${doubles ? `, ${suspensionLabel(game, 2)} in all` : ''}`;
 }
 
-const timesOf = (entries: Entry[]) => entries.map(({ gameTimeMs }) => formatClock(gameTimeMs)).join(', ');
+export const timesOf = (entries: Entry[]) => entries.map(({ gameTimeMs }) => formatClock(gameTimeMs)).join(', ');
 
 /** A player's whole record, for the summary and the report. */
 export function offenderText({ suspensions, disqualifications }: Offender): string {

@@ -1,4 +1,4 @@
-import { phaseOf } from '../game/clock';
+import { phaseOf, wasAbandoned } from '../game/clock';
 import { extraHalfOf } from '../game/periods';
 import type { Game, Team, Who } from '../game/records';
 import type { Score } from '../game/score';
@@ -19,8 +19,9 @@ export const leadingTeamLabel = (game: Game, team: Team) =>
     (isGlanceable(game, team) ? '' : `${SIDE_LABELS[team]} · `) + teamName(game, team);
 
 /** For a message that has to fit whole: the side stands in for a long name. */
-export const briefPersonLabel = (game: Game, person: { team: Team; who: Who }) =>
-    isGlanceable(game, person.team) ? personLabel(game, person) : `${SIDE_LABELS[person.team]} ${whoLabel(person.who)}`;
+export const briefTeamLabel = (game: Game, team: Team) => (isGlanceable(game, team) ? teamName(game, team) : SIDE_LABELS[team]);
+export const briefPersonLabel = (game: Game, { team, who }: { team: Team; who: Who }) =>
+    `${briefTeamLabel(game, team)} ${whoLabel(who)}`;
 
 export const scoreLabel = ({ home, away }: Score) => `${home} : ${away}`;
 export const ordinal = (n: number) => `${n}${['st', 'nd', 'rd'][n - 1] ?? 'th'}`;
@@ -49,4 +50,10 @@ export function stageLabel(game: Game, now: number): string {
     const phase = phaseOf(game, now);
     if (phase === 'break') return breakLabel(game);
     return phase === 'fullTime' ? 'Full time' : periodLabel(game);
+}
+
+/** What a stored game's score stands for. */
+export function endingLabel(game: Game): string {
+    if (game.status !== 'finished') return 'Not finished';
+    return wasAbandoned(game) ? `Abandoned at ${formatClock(game.clockElapsedMs)}` : 'Final score';
 }

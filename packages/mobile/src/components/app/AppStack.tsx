@@ -23,6 +23,8 @@ export function AppStack() {
                     />
                     <Stack.Screen name="game/[id]/summary" options={{ title: 'Summary' }} />
                     <Stack.Screen name="upgrade" />
+                    <Stack.Screen name="signature" options={{ title: 'Signature', gestureEnabled: false }} />
+                    <Stack.Screen name="statistics" options={{ title: 'Statistics' }} />
                 </Stack>
                 <NoticeBar />
             </AskHost>

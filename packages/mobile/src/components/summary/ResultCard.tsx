@@ -1,30 +1,14 @@
 import { DIGITS_FONT, SCOREBOARD } from '@handball/device';
-import {
-    formatClock,
-    halfTimeScoreOf,
-    rulesText,
-    scoreLabel,
-    scoreOf,
-    startOf,
-    TEAMS,
-    wasAbandoned,
-    type Match,
-} from '@handball/shared';
-import { format } from 'date-fns/format';
+import { endingLabel, halfTimeScoreOf, rulesText, scoreLabel, scoreOf, TEAMS, type Match } from '@handball/shared';
 import { StyleSheet, Text, View } from 'react-native';
 import { GAP, RADIUS } from '../../styles/theme';
 import { TeamBand } from '../common/TeamBand';
+import { startText } from './startText';
 
 export function ResultCard({ match }: { match: Match }) {
     const { game } = match;
     const halfTime = halfTimeScoreOf(match);
-    const ending =
-        game.status !== 'finished'
-            ? 'Not finished'
-            : wasAbandoned(game)
-              ? `Abandoned at ${formatClock(game.clockElapsedMs)}`
-              : 'Final score';
-    const details = [game.competition, game.venue, format(startOf(game), 'EEE d MMM yyyy, HH:mm')].filter(Boolean).join(' · ');
+    const details = [game.competition, game.venue, startText(game)].filter(Boolean).join(' · ');
     return (
         <View style={styles.card}>
             <View style={styles.teams}>
@@ -32,7 +16,7 @@ export function ResultCard({ match }: { match: Match }) {
                     <TeamBand key={team} game={game} team={team} />
                 ))}
             </View>
-            <Text style={styles.ending}>{ending}</Text>
+            <Text style={styles.ending}>{endingLabel(game)}</Text>
             <Text testID="final-score" maxFontSizeMultiplier={1} style={styles.score}>
                 {scoreLabel(scoreOf(match))}
             </Text>

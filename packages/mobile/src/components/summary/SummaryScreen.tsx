@@ -6,8 +6,10 @@ import { Text } from 'react-native-paper';
 import { loadMatch } from '../../state/games/lifecycleThunks';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { ActionButton } from '../common/ActionButton';
+import { ButtonRow } from '../common/ButtonRow';
 import { EmptyNote } from '../common/EmptyNote';
 import { Page } from '../common/Page';
+import { ExportButton } from './ExportButton';
 import { OffenderList } from './OffenderList';
 import { ResultCard } from './ResultCard';
 import { TakeUpButton } from './TakeUpButton';
@@ -47,9 +49,12 @@ export function SummaryScreen() {
     return (
         <Page
             footer={
-                <ActionButton testID="summary-done" onPress={goHome}>
-                    Done
-                </ActionButton>
+                <ButtonRow>
+                    <ActionButton testID="summary-done" mode="outlined" onPress={goHome}>
+                        Done
+                    </ActionButton>
+                    <ExportButton match={match} />
+                </ButtonRow>
             }
         >
             <ResultCard match={match} />
