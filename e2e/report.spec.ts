@@ -1,6 +1,7 @@
 import { pastGames } from '../bench/support/inventedGames';
 import { MAX_SIGNATURE_LENGTH, timelineOf, type Match } from '../packages/shared/src';
 import type { Phone } from './support/phone';
+import { buy } from './support/purchase';
 import { brightnessAt, draw, pdfOf, sign, watchPrinter } from './support/report';
 import { reopenWith } from './support/stored';
 import { expect, test } from './support/test';
@@ -31,7 +32,8 @@ test.describe('in the dark theme', () => {
     test('check 8: the PDF holds the teams, the score, the events and the signature, made offline', async ({ phone, game }) => {
         const printed = await watchPrinter(phone);
         await phone.goOffline();
-        await reopenWith(phone, [], { ...PAID, refereeName: 'Referee One' }, '/');
+        await reopenWith(phone, [], { refereeName: 'Referee One' }, '/');
+        await buy(phone);
         await phone.tap('tab-settings', 'open-signature');
         await sign(phone);
         await expect(phone.get('saved-signature')).toBeVisible();

@@ -2,6 +2,7 @@ import { Page } from '../common/Page';
 import { AboutSection } from './AboutSection';
 import { GameSection } from './GameSection';
 import { PurchaseSection } from './PurchaseSection';
+import { SignatureSection } from './SignatureSection';
 import { SyncSection } from './SyncSection';
 import { WatchSection } from './WatchSection';
 
@@ -9,6 +10,7 @@ export function SettingsScreen() {
     return (
         <Page flush>
             <GameSection />
+            <SignatureSection />
             <SyncSection />
             <WatchSection />
             <PurchaseSection />

@@ -1,7 +1,7 @@
 import { pngUri } from '@handball/shared';
 import { router } from 'expo-router';
-import { Image, StyleSheet, View } from 'react-native';
-import { List, Text, useTheme } from 'react-native-paper';
+import { Image, StyleSheet } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
 import { useAsk } from '../../hooks/useAsk';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { changeSettings } from '../../state/settings/preferencesSlice';
@@ -9,6 +9,7 @@ import { RADIUS } from '../../styles/theme';
 import { ActionButton } from '../common/ActionButton';
 import { ButtonRow } from '../common/ButtonRow';
 import { SHEET } from '../signature/strokes';
+import { SettingsSection } from './SettingsSection';
 
 const PREVIEW_SCALE = 0.3;
 
@@ -26,36 +27,32 @@ export function SignatureSection() {
         });
 
     return (
-        <List.Section>
-            <List.Subheader>Signature</List.Subheader>
-            <View style={styles.body}>
-                {signaturePng ? (
-                    <Image
-                        testID="saved-signature"
-                        alt="Your signature"
-                        aria-label="Your signature"
-                        source={{ uri: pngUri(signaturePng) }}
-                        style={[styles.preview, { borderColor: colors.outline }]}
-                    />
-                ) : (
-                    <Text style={{ color: colors.onSurfaceVariant }}>Sign once, and it appears on every PDF report.</Text>
-                )}
-                <ButtonRow>
-                    <ActionButton testID="open-signature" mode="outlined" icon="draw-pen" onPress={() => router.push('/signature')}>
-                        {signaturePng ? 'Sign again' : 'Add signature'}
+        <SettingsSection title="Signature" inset>
+            {signaturePng ? (
+                <Image
+                    testID="saved-signature"
+                    alt="Your signature"
+                    aria-label="Your signature"
+                    source={{ uri: pngUri(signaturePng) }}
+                    style={[styles.preview, { borderColor: colors.outline }]}
+                />
+            ) : (
+                <Text style={{ color: colors.onSurfaceVariant }}>Sign once, and it appears on every PDF report.</Text>
+            )}
+            <ButtonRow>
+                <ActionButton testID="open-signature" mode="outlined" icon="draw-pen" onPress={() => router.push('/signature')}>
+                    {signaturePng ? 'Sign again' : 'Add signature'}
+                </ActionButton>
+                {signaturePng !== undefined && (
+                    <ActionButton testID="remove-signature" mode="text" onPress={remove}>
+                        Remove
                     </ActionButton>
-                    {signaturePng !== undefined && (
-                        <ActionButton testID="remove-signature" mode="text" onPress={remove}>
-                            Remove
-                        </ActionButton>
-                    )}
-                </ButtonRow>
-            </View>
-        </List.Section>
+                )}
+            </ButtonRow>
+        </SettingsSection>
     );
 }
 
 const styles = StyleSheet.create({
-    body: { gap: 12, paddingHorizontal: 16 },
     preview: { width: SHEET.width * PREVIEW_SCALE, height: SHEET.height * PREVIEW_SCALE, borderWidth: 1, borderRadius: RADIUS },
 });

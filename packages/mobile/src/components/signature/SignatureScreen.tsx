@@ -1,5 +1,4 @@
 import { MAX_SIGNATURE_LENGTH } from '@handball/shared';
-import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
@@ -8,12 +7,11 @@ import { noticeShown } from '../../state/notices/noticeSlice';
 import { changeSettings } from '../../state/settings/preferencesSlice';
 import { ActionButton } from '../common/ActionButton';
 import { ButtonRow } from '../common/ButtonRow';
+import { goBack } from '../common/goBack';
 import { Page } from '../common/Page';
 import { capturePng } from './capturePng';
 import { SignaturePad } from './SignaturePad';
 import { isSignature, type Stroke } from './strokes';
-
-const leave = () => (router.canGoBack() ? router.back() : router.replace('/settings'));
 
 export function SignatureScreen() {
     const dispatch = useAppDispatch();
@@ -38,7 +36,8 @@ export function SignatureScreen() {
         if (signaturePng.length > MAX_SIGNATURE_LENGTH) return refuse('This is too detailed to save. Clear it and sign again.');
         dispatch(changeSettings({ signaturePng }));
         dispatch(noticeShown('Signature saved'));
-        if (sheet.current) leave();
+        // The referee may have gone back already while the picture was being taken.
+        if (sheet.current) goBack('/settings');
     }
 
     return (
