@@ -2,6 +2,11 @@ import { expect } from '@playwright/test';
 import { extractImages, extractText, getDocumentProxy } from 'unpdf';
 import type { Phone } from './phone';
 
+// PDF.js needs this to read pictures, and Node 20 lacks it.
+ArrayBuffer.prototype.transferToFixedLength ??= function (length) {
+    return this.slice(0, length);
+};
+
 /** Stands in for the print dialog, and keeps each page that it was opened on. */
 export async function watchPrinter({ context }: Phone) {
     const printed: string[] = [];
