@@ -165,6 +165,8 @@ test.describe('on a touch screen', () => {
             ];
             await screen.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints });
         }
+        // A finger that leaves at speed starts a fling, and Chromium spends the next tap on stopping it.
+        await phone.page.waitForTimeout(300);
         await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
         await phone.get('signature-save').tap();
         await expect(phone.get('saved-signature')).toBeVisible();

@@ -57,6 +57,8 @@ export async function pdfOf({ context }: Phone, html: string, path: string) {
     };
 }
 
-/** From 0 for black to 255 for white, at a point given as for `draw`. */
-export const brightnessAt = ({ data, width, height, channels }, across: number, down: number) =>
-    data[(Math.round(down * height) * width + Math.round(across * width)) * channels];
+/** The darkest pixel just above or below a point given as for `draw`: 0 is black and 255 white. */
+export function brightnessAt({ data, width, height, channels }, across: number, down: number) {
+    const [x, y] = [Math.round(across * width), Math.round(down * height)];
+    return Math.min(...[-3, 0, 3].map((by) => data[((y + by) * width + x) * channels]));
+}

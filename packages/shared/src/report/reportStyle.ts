@@ -129,6 +129,7 @@ export const REPORT_STYLE = html`<style>
         width: 200pt;
         height: 80pt;
         margin: 8pt 0 3pt;
+        padding-bottom: 2pt;
         border-bottom: 0.75pt solid #111827;
     }
     .signature img {

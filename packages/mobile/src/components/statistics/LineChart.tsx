@@ -29,7 +29,8 @@ interface Props {
 
 function labelledPoints(points: ChartPoint[]) {
     const ends = points.filter(({ position }) => position === 0 || position === 1);
-    const middle = points.find(({ position }) => Math.abs(position - 0.5) <= MIDDLE_LEEWAY);
+    const offCentre = ({ position }: ChartPoint) => Math.abs(position - 0.5);
+    const [middle] = points.filter((point) => offCentre(point) <= MIDDLE_LEEWAY).sort((a, b) => offCentre(a) - offCentre(b));
     return middle && ends.every(({ label }) => label !== middle.label) ? [...ends, middle] : ends;
 }
 
