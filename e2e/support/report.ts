@@ -3,6 +3,7 @@ import { extractImages, extractText, getDocumentProxy } from 'unpdf';
 import type { Phone } from './phone';
 
 // PDF.js needs this to read pictures, and Node 20 lacks it.
+// eslint-disable-next-line no-extend-native
 ArrayBuffer.prototype.transferToFixedLength ??= function (length) {
     return this.slice(0, length);
 };
