@@ -60,6 +60,8 @@ export const gameSchema = clockSchema.extend({
     competition: absentOr(textUpTo(PLACE_LENGTH)),
     /** The display counts each period from 0:00. Stored times stay continuous. */
     periodsFromZero: z.boolean().optional(),
+    /** The stamp of that choice, so that a later tap on a device that has not heard of it does not undo it. */
+    displayChosenAt: epochMsSchema.optional(),
     homeGoals: countSchema,
     awayGoals: countSchema,
     countsTowardFree: z.boolean(),

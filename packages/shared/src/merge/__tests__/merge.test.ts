@@ -40,6 +40,8 @@ describe('versions', () => {
             updatedAt: stamp,
             clockUpdatedAt: stamp,
             homeGoals: stamp,
+            displayChosenAt: stamp,
+            periodsFromZero: fc.boolean(),
             venue: fc.constantFrom('A', undefined),
             clockRunningSince: fc.constantFrom(5, undefined),
         })
@@ -79,6 +81,15 @@ describe('versions', () => {
         watch.tap(stop);
         meet();
         expect([phone.phase, phone.clock, phone.score, watch.game.homeGoals]).toEqual(['stopped', '10:05', '1 : 0', 1]);
+    });
+
+    test('the choice of display survives a later Stop on the watch', () => {
+        const { phone, watch, wait, meet } = apart();
+        phone.tap(rules.chooseDisplay(true));
+        wait(5);
+        watch.tap(stop);
+        meet();
+        expect(watch.game.periodsFromZero).toBe(true);
     });
 
     test('deleted beats a later edit', () => {
