@@ -20,6 +20,7 @@ export function AddSuspension({ mark, onAdded }: { mark?: PadMark; onAdded: () =
                     testID={`watch-team-${side}`}
                     label={leadingTeamLabel(game, side)}
                     fill={teamColor(game, side)}
+                    guard="closing"
                     style={styles.team}
                     onPress={() => setTeam(side)}
                 />
