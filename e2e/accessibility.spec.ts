@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { seriousFaults } from './support/axe';
 import type { Game } from './support/game';
 import { expect, test } from './support/test';
 
@@ -26,13 +26,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
                 await show(game);
                 await phone.wait(1);
 
-                // axe works on timers.
                 await phone.context.clock.resume();
-                const { violations } = await new AxeBuilder({ page: phone.page }).analyze();
-                const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-                expect(
-                    serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`))
-                ).toEqual([]);
+                expect(await seriousFaults(phone.page)).toEqual([]);
             });
         }
     });

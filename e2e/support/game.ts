@@ -23,6 +23,14 @@ export class Game {
         await this.start();
     }
 
+    /** From Home and back, leaving a game that was abandoned after a minute. */
+    async playBriefly(setup?: Parameters<Game['create']>[0]) {
+        await this.throwOff(setup);
+        await this.phone.skip(60);
+        await this.chooseFromMenu('abandon-game');
+        await this.phone.tap('summary-done');
+    }
+
     async isRunning() {
         return (await this.phone.get('clock-toggle').innerText()).includes('Stop');
     }

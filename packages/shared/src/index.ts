@@ -40,6 +40,7 @@ export * from './merge/content';
 export * from './merge/mergeMatch';
 export * from './merge/versions';
 export * from './presets/builtInPresets';
+export * from './presets/customPresets';
 export * from './presets/ruleFields';
 export * from './presets/rulePreset';
 export * from './report/reportHtml';

@@ -3,6 +3,7 @@ import { combineReducers, configureStore, type ThunkAction, type UnknownAction }
 import { historySlice } from './games/historySlice';
 import { noticeSlice } from './notices/noticeSlice';
 import { preferencesSlice } from './settings/preferencesSlice';
+import { presetDraftsSlice } from './settings/presetDraftsSlice';
 import { setupFormSlice } from './setup/setupFormSlice';
 import { reviewsSlice } from './study/reviewsSlice';
 import { syncSlice } from './sync/syncSlice';
@@ -13,6 +14,7 @@ const reducer = combineReducers({
     notice: noticeSlice.reducer,
     settings: preferencesSlice.reducer,
     reviews: reviewsSlice.reducer,
+    presetDrafts: presetDraftsSlice.reducer,
     setupForm: setupFormSlice.reducer,
     sync: syncSlice.reducer,
     watchLink: linkSlice.reducer,

@@ -1,15 +1,16 @@
 import { Stack } from 'expo-router';
-import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { AskHost } from '../../hooks/useAsk';
-import { DARK_THEME, HEADER_OPTIONS, LIGHT_THEME } from '../../styles/theme';
+import { HEADER_OPTIONS } from '../../styles/theme';
 import { NoticeBar } from './NoticeBar';
+import { PAPER_SETTINGS } from './paperSettings';
 import { guardScreen } from './ScreenBoundary';
 
 export function AppStack() {
-    const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+    const theme = useAppTheme();
     return (
-        <PaperProvider theme={theme}>
+        <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <AskHost>
                 <Stack
                     screenLayout={guardScreen}
@@ -25,6 +26,7 @@ export function AppStack() {
                     <Stack.Screen name="upgrade" />
                     <Stack.Screen name="signature" options={{ title: 'Signature', gestureEnabled: false }} />
                     <Stack.Screen name="statistics" options={{ title: 'Statistics' }} />
+                    <Stack.Screen name="presets/index" options={{ title: 'Rule presets' }} />
                 </Stack>
                 <NoticeBar />
             </AskHost>

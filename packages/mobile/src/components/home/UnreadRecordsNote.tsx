@@ -23,5 +23,5 @@ export function UnreadRecordsNote() {
 }
 
 const styles = StyleSheet.create({
-    note: { padding: 12, borderRadius: RADIUS },
+    note: { padding: 12, marginBottom: 8, borderRadius: RADIUS },
 });

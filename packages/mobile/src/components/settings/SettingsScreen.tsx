@@ -1,7 +1,9 @@
 import { Page } from '../common/Page';
 import { AboutSection } from './AboutSection';
+import { AppearanceSection } from './AppearanceSection';
 import { GameSection } from './GameSection';
 import { PurchaseSection } from './PurchaseSection';
+import { RefereeSection } from './RefereeSection';
 import { SignatureSection } from './SignatureSection';
 import { SyncSection } from './SyncSection';
 import { WatchSection } from './WatchSection';
@@ -10,9 +12,11 @@ export function SettingsScreen() {
     return (
         <Page flush>
             <GameSection />
+            <RefereeSection />
             <SignatureSection />
             <SyncSection />
             <WatchSection />
+            <AppearanceSection />
             <PurchaseSection />
             <AboutSection />
         </Page>

@@ -9,10 +9,9 @@ import {
     type TypedRules,
 } from '@handball/shared';
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { RADIUS, TOUCH } from '../../styles/theme';
 import { ActionButton } from '../common/ActionButton';
+import { ChoiceRow } from '../common/ChoiceRow';
 import type { FieldState } from '../common/useFormErrors';
 import { RuleFields } from './RuleFields';
 
@@ -20,7 +19,7 @@ interface Props {
     presets: readonly RulePreset[];
     preset: RulePreset;
     rules: TypedRules;
-    onChange: (change: { preset?: RulePreset; rules: TypedRules }) => void;
+    onChange: (change: { preset: RulePreset; rules: TypedRules }) => void;
     fieldState: (field: RuleField) => FieldState;
 }
 
@@ -29,41 +28,28 @@ export function RulesSection({ presets, preset, rules, onChange, fieldState }: P
     const clean = submit(readRuleFields(rules)).value;
     // A form that was left with a bad value comes back showing it.
     const [opened, setOpened] = useState(!clean);
+    const choose = (id: string) => {
+        const chosen = presets.find((option) => option.id === id) ?? preset;
+        onChange({ preset: chosen, rules: typedRulesOf(chosen) });
+    };
     return (
         <>
             <Text variant="titleMedium" role="heading">
                 Rules
             </Text>
-            <View role="radiogroup" aria-label="Rule preset" style={styles.presets}>
-                {presets.map((option) => {
-                    const chosen = option.id === preset.id;
-                    const color = chosen ? colors.onPrimary : colors.onSecondaryContainer;
-                    const backgroundColor = chosen ? colors.primary : colors.secondaryContainer;
-                    return (
-                        <Pressable
-                            key={option.id}
-                            testID={`preset-${option.id}`}
-                            role="radio"
-                            aria-checked={chosen}
-                            onPress={() => onChange({ preset: option, rules: typedRulesOf(option) })}
-                            style={({ pressed }) => [styles.preset, { backgroundColor }, pressed && styles.pressed]}
-                        >
-                            <Text variant="labelLarge" style={{ color }}>
-                                {option.name}
-                            </Text>
-                            <Text variant="bodySmall" style={{ color }}>
-                                {playingTimeText(option)}
-                            </Text>
-                        </Pressable>
-                    );
-                })}
-            </View>
+            <ChoiceRow
+                testID="preset"
+                label="Rule preset"
+                choices={presets.map((option) => ({ ...option, detail: playingTimeText(option) }))}
+                chosenId={preset.id}
+                onChoose={choose}
+            />
             {clean && <Text style={{ color: colors.onSurfaceVariant }}>{rulesText(clean)}</Text>}
             {preset.id === 'mini' && (
                 <Text>The IHF sets no minihandball format. This is a common one: check your local rules.</Text>
             )}
             {opened || preset.id === 'free' ? (
-                <RuleFields rules={rules} onChange={(typed) => onChange({ rules: typed })} fieldState={fieldState} />
+                <RuleFields rules={rules} onChange={(typed) => onChange({ preset, rules: typed })} fieldState={fieldState} />
             ) : (
                 <ActionButton testID="adjust-rules" mode="outlined" icon="tune" onPress={() => setOpened(true)}>
                     Adjust the rules
@@ -72,18 +58,3 @@ export function RulesSection({ presets, preset, rules, onChange, fieldState }: P
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    presets: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-    preset: {
-        flexGrow: 1,
-        maxWidth: '100%',
-        minHeight: TOUCH,
-        alignItems: 'center',
-        justifyContent: 'center',
-        paddingHorizontal: 10,
-        paddingVertical: 6,
-        borderRadius: RADIUS,
-    },
-    pressed: { opacity: 0.7 },
-});

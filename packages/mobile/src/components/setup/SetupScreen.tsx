@@ -1,18 +1,11 @@
 import { selectLiveMatch } from '@handball/device';
-import {
-    BUILT_IN_PRESETS,
-    readSetup,
-    SENIOR_PRESET,
-    TEAMS,
-    typedRulesOf,
-    type SetupField,
-    type TypedSetup,
-} from '@handball/shared';
+import { allPresets, mayBeginGame, readSetup, TEAMS, type SetupField, type TypedSetup } from '@handball/shared';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
 import { beginGame } from '../../state/games/lifecycleThunks';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectTypedSetup } from '../../state/setup/selectTypedSetup';
 import { setupTyped } from '../../state/setup/setupFormSlice';
 import { KIT_COLORS } from '../../styles/kitColors';
 import { ActionButton } from '../common/ActionButton';
@@ -27,25 +20,26 @@ const SIDE_WORDS = { home: 'Home team', away: 'Away team' };
 
 export function SetupScreen() {
     const liveId = useAppSelector((state) => selectLiveMatch(state)?.game.id);
-    return liveId ? <Redirect href={`/game/${liveId}`} /> : <SetupForm />;
+    const mayBegin = useAppSelector((state) => mayBeginGame(state.settings));
+    if (liveId) return <Redirect href={`/game/${liveId}`} />;
+    return mayBegin ? <SetupForm /> : <Redirect href="/upgrade" />;
 }
 
-const untouchedForm = (): TypedSetup => ({
+const untouchedForm = (): Omit<TypedSetup, 'preset' | 'rules'> => ({
     homeName: '',
     awayName: '',
     homeColor: KIT_COLORS.Red,
     awayColor: KIT_COLORS.Blue,
     competition: '',
     venue: '',
-    preset: SENIOR_PRESET,
-    rules: typedRulesOf(SENIOR_PRESET),
     startsAt: new Date().toISOString(),
 });
 
 function SetupForm() {
     const dispatch = useAppDispatch();
     const [untouched] = useState(untouchedForm);
-    const form = { ...untouched, ...useAppSelector((state) => state.setupForm) };
+    const form = { ...untouched, ...useAppSelector(selectTypedSetup) };
+    const presets = allPresets(useAppSelector((state) => state.settings));
     const change = (typed: Partial<TypedSetup>) => dispatch(setupTyped(typed));
     const { value, errors } = readSetup(form);
     const { fieldState, reveal } = useFormErrors<SetupField>(errors);
@@ -79,13 +73,7 @@ function SetupForm() {
                     {textField(`${team}Name`, SIDE_WORDS[team], `${team}-name`)}
                 </KitPicker>
             ))}
-            <RulesSection
-                presets={BUILT_IN_PRESETS}
-                preset={form.preset}
-                rules={form.rules}
-                onChange={change}
-                fieldState={fieldState}
-            />
+            <RulesSection presets={presets} preset={form.preset} rules={form.rules} onChange={change} fieldState={fieldState} />
             <Text variant="titleMedium" role="heading">
                 For the report
             </Text>

@@ -1,17 +1,31 @@
 import { act, runMatch, selectLiveMatch } from '@handball/device';
-import { abandonGame, createMatch, finishGame, perform, reopenGame, type GameSetup, type Match } from '@handball/shared';
+import {
+    abandonGame,
+    createMatch,
+    finishGame,
+    freeGameTaken,
+    mayBeginGame,
+    perform,
+    reopenGame,
+    type GameSetup,
+    type Match,
+} from '@handball/shared';
+import { changeSettings } from '../settings/preferencesSlice';
 import { setupUsed } from '../setup/setupFormSlice';
 import type { AppThunk } from '../store';
 
-/** Returns the id of the game to show: the new one, or the one that is already live. */
+/** Returns the id of the game to show: the new one, or the one that is already live. With the free games used up there is none. */
 export const beginGame =
-    (setup: GameSetup): AppThunk<string> =>
+    (setup: GameSetup): AppThunk<string | undefined> =>
     (dispatch, getState, services) => {
         const context = services.context();
         const live = selectLiveMatch(getState());
         if (live) return live.game.id;
-        const match = createMatch(setup, true, context);
+        const { settings } = getState();
+        if (!mayBeginGame(settings)) return undefined;
+        const match = createMatch(setup, !settings.isPaid, context);
         dispatch(runMatch(match, context.now));
+        if (match.game.countsTowardFree) dispatch(changeSettings(freeGameTaken(settings, match.game.id)));
         dispatch(setupUsed());
         return match.game.id;
     };

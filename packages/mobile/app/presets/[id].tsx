@@ -1,0 +1,1 @@
+export { PresetFormScreen as default } from '../../src/components/presets/PresetFormScreen';
