@@ -5,7 +5,7 @@ import { Snackbar } from 'react-native-paper';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { NOTICE_MS, noticeEnded } from '../../state/notices/noticeSlice';
 
-/** The app's one snackbar. The Game screen shows the notice in a strip of its own, where it covers no control. */
+/** The app's one snackbar. Taps go through it. The Game screen shows the notice in a strip of its own, where it covers no control. */
 export function NoticeBar() {
     const dispatch = useAppDispatch();
     const notice = useAppSelector((state) => state.notice);
@@ -25,7 +25,7 @@ export function NoticeBar() {
             visible
             duration={Infinity}
             onDismiss={end}
-            action={{ label: 'OK' }}
+            pointerEvents="none"
             wrapperStyle={styles.aboveButtons}
         >
             {notice.text}
