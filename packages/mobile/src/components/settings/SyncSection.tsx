@@ -9,6 +9,7 @@ import { eraseCloudCopy } from '../../state/sync/eraseCloudCopy';
 import { syncRequested } from '../../state/sync/syncSlice';
 import { PHASE_TEXT, syncNotes } from '../../state/sync/syncWording';
 import { ActionButton } from '../common/ActionButton';
+import { ButtonRow } from '../common/ButtonRow';
 import { SettingsSection } from './SettingsSection';
 
 export function SyncSection() {
@@ -62,7 +63,7 @@ function SyncControls() {
                             {[PHASE_TEXT[sync.phase], ...syncNotes(sync)].join('\n')}
                         </Text>
                     )}
-                    <View style={styles.buttons}>
+                    <ButtonRow>
                         {isOn && (
                             <ActionButton testID="sync-now" mode="outlined" onPress={() => dispatch(syncRequested())}>
                                 Sync now
@@ -77,7 +78,7 @@ function SyncControls() {
                         >
                             {sync.erasing ? 'Erasing…' : 'Erase cloud copy'}
                         </ActionButton>
-                    </View>
+                    </ButtonRow>
                 </View>
             )}
         </>
@@ -86,5 +87,4 @@ function SyncControls() {
 
 const styles = StyleSheet.create({
     details: { paddingHorizontal: 16, gap: 12 },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });
