@@ -1,6 +1,6 @@
 import type { Game } from '@handball/shared';
 import { useAsk } from '../../hooks/useAsk';
-import { deleteGame } from '../../state/games/deleteGame';
+import { discardGame } from '../../state/games/discardGame';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 
 export function useAskToDelete({ id, homeName, awayName, homeGoals, awayGoals }: Game) {
@@ -13,6 +13,6 @@ export function useAskToDelete({ id, homeName, awayName, homeGoals, awayGoals }:
             title: 'Delete this game?',
             message: isPaid ? loss : `${loss} If its clock was ever started, it still counts as a free game.`,
             confirmLabel: 'Delete',
-            onConfirm: () => void dispatch(deleteGame(id)),
+            onConfirm: () => void dispatch(discardGame(id)),
         });
 }

@@ -6,7 +6,7 @@ import { RADIUS } from '../../styles/theme';
 import { usePageWidth } from '../common/Page';
 import { pathOf, SHEET, type Stroke } from './strokes';
 
-const BORDER = 1;
+const FRAME_WIDTH = 1;
 /** The header, the hint and the buttons, which stay in view on a phone that is turned. */
 const HEIGHT_AROUND = 210;
 const LEAST_HEIGHT = 100;
@@ -23,7 +23,7 @@ export function SignaturePad({ strokes, setStrokes, onDrawing, sheetRef }: Props
     const { colors } = useTheme();
     const svg = useSvg();
     const roomHigh = Math.max(LEAST_HEIGHT, useWindowDimensions().height - HEIGHT_AROUND);
-    const scale = Math.min((usePageWidth() - 2 * BORDER) / SHEET.width, roomHigh / SHEET.height);
+    const scale = Math.min((usePageWidth() - 2 * FRAME_WIDTH) / SHEET.width, roomHigh / SHEET.height);
     const size = { width: SHEET.width * scale, height: SHEET.height * scale };
     const pen = useRef({ finger: '', left: 0, top: 0 });
 
@@ -78,6 +78,6 @@ export function SignaturePad({ strokes, setStrokes, onDrawing, sheetRef }: Props
 }
 
 const styles = StyleSheet.create({
-    frame: { alignSelf: 'center', borderWidth: BORDER, borderRadius: RADIUS, overflow: 'hidden' },
+    frame: { alignSelf: 'center', borderWidth: FRAME_WIDTH, borderRadius: RADIUS, overflow: 'hidden' },
     sheet: { backgroundColor: SHEET.paper, pointerEvents: 'box-only', touchAction: 'none', userSelect: 'none' },
 });

@@ -2,7 +2,7 @@ import { matchStored, selectLiveMatch } from '@handball/device';
 import { listingOf, startOf, type Listing, type Match } from '@handball/shared';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '../store';
-import { gameDeleted } from './deleteGame';
+import { gameDeleted } from './discardGame';
 
 interface HistoryState {
     /** Read when a list first needs it, never at launch. */

@@ -1,7 +1,7 @@
 import { receiveChanges, selectLiveMatch } from '@handball/device';
 import { gameEventSchema, versionedFormat } from '@handball/shared';
 import type { SyncRecord } from '@handball/shared/src/sync';
-import { deleteGame } from '../games/deleteGame';
+import { discardGame } from '../games/discardGame';
 import type { Connection } from './connection';
 import { findMatch } from './localRecords';
 
@@ -17,9 +17,9 @@ async function receiveDeletion(connection: Connection, id: string): Promise<bool
         await link.change({ keptGameIds: [...keptGameIds, id] });
         return true;
     }
-    if (isHere) await store.dispatch(deleteGame(id));
+    if (isHere) await store.dispatch(discardGame(id));
     void services.vault.remove(HELD + id);
-    // `deleteGame` does not wait for storage, and the cursor must.
+    // `discardGame` does not wait for storage, and the cursor must.
     const removed = await services.games.remove(id);
     const entry = outbox.ofGame(id);
     if (entry) outbox.settle(entry);

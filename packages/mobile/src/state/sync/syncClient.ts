@@ -3,10 +3,10 @@ import { createCloudContents } from '../../services/sync/cloudContents';
 import { openCloudLink } from '../../services/sync/cloudLink';
 import { createHttpSyncApi } from '../../services/sync/httpSyncApi';
 import { NotStored, type Connection, type Phone } from './connection';
-import { download } from './download';
+import { pullChanges } from './pullChanges';
 import { everythingOn, findMatch } from './localRecords';
 import type { SyncReport } from './syncSlice';
-import { upload, type SetAside } from './upload';
+import { pushOutbox, type SetAside } from './pushOutbox';
 
 export type SyncClient = Awaited<ReturnType<typeof openSyncClient>>;
 
@@ -62,8 +62,8 @@ export async function openSyncClient(phone: Phone, server: string | SyncApi) {
             link,
             cloud,
         };
-        await upload(connection, setAside);
-        await download(connection);
+        await pushOutbox(connection, setAside);
+        await pullChanges(connection);
     }
 
     async function countKeptGames() {

@@ -3,7 +3,7 @@ import { encodeVersioned, SENIOR_PRESET } from '@handball/shared';
 import { createMemorySync, SyncFailure } from '@handball/shared/src/sync';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
-import { deleteGame } from '../../games/deleteGame';
+import { discardGame } from '../../games/discardGame';
 import { selectPastGames } from '../../games/historySlice';
 import { storeReview } from '../../study/reviewsSlice';
 import { eraseCloudCopy } from '../eraseCloudCopy';
@@ -83,7 +83,7 @@ describe('turning it on and off', () => {
         const id = await a.play(1);
         await b.sync();
         await a.set({ syncEnabled: false });
-        await a.run(deleteGame(id));
+        await a.run(discardGame(id));
         await a.launch();
         await a.turnOn();
         await b.sync();
@@ -149,7 +149,7 @@ describe('merging', () => {
         await bothOn();
         const id = await a.throwOff(1);
         await wait(70);
-        await b.run(deleteGame(id));
+        await b.run(discardGame(id));
         await wait(70);
         await a.goal();
         await a.finish();
@@ -178,7 +178,7 @@ describe('traffic', () => {
     test('what was pulled is not pushed back, and both devices fall quiet', async () => {
         await bothOn();
         await a.play(3);
-        await a.run(deleteGame(await a.play(1)));
+        await a.run(discardGame(await a.play(1)));
         await a.set({ refereeName: 'R. Example' });
         await a.run(storeReview({ ...REVIEW, updatedAt: 5 }));
         await wait(120);

@@ -8,7 +8,7 @@ import { SignatureSection } from './SignatureSection';
 import { SyncSection } from './SyncSection';
 import { WatchSection } from './WatchSection';
 
-export function SettingsScreen() {
+export function PreferencesScreen() {
     return (
         <Page flush>
             <GameSection />

@@ -37,7 +37,7 @@ async function receivePage(connection: Connection, page: unknown[]): Promise<boo
 }
 
 /** Pulls all that is new. The cursor moves after each page, once that page is stored. */
-export async function download(connection: Connection) {
+export async function pullChanges(connection: Connection) {
     const { api, token, link } = connection;
     for (let more = true; more;) {
         const { cursor, rereadFrom } = link.read();

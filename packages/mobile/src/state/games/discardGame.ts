@@ -8,7 +8,7 @@ import type { AppThunk } from '../store';
 export const gameDeleted = createAction<{ id: string }>('games/gameDeleted');
 
 /** Removes a game for good, and gives its free slot back if it was never played. */
-export const deleteGame =
+export const discardGame =
     (id: string): AppThunk<Promise<void>> =>
     async (dispatch, getState, { games }) => {
         const { currentGame, settings } = getState();

@@ -14,7 +14,7 @@ export type SetAside = WeakMap<OutboxEntry, string>;
 const isFinishedGame = (record: SyncRecord) => record.kind === 'game' && (record.data?.status ?? 'finished') === 'finished';
 
 /** Sends what the outbox names, and takes out of it whatever the server has confirmed. */
-export async function upload(connection: Connection, setAside: SetAside) {
+export async function pushOutbox(connection: Connection, setAside: SetAside) {
     const { api, token, outbox, cloud } = connection;
     let batch: { entry: OutboxEntry; records: SyncRecord[] }[] = [];
     let size = 0;
