@@ -20,7 +20,6 @@ const recordSchema = z.discriminatedUnion('kind', [
 ]);
 
 export type SyncRecord = z.infer<typeof recordSchema>;
-export type RecordKind = SyncRecord['kind'];
 
 function idInside({ kind, id, deleted, data }: SyncRecord): string | undefined {
     if (data === null) return deleted ? id : undefined;
