@@ -18,7 +18,6 @@ export const preferencesSchema = z.object({
     /** Base64, without a `data:` prefix. */
     signaturePng: absentOr(signatureSchema),
     defaultPresetId: idSchema.default(SENIOR_PRESET.id),
-    customPresets: z.array(rulePresetSchema).max(MAX_CUSTOM_PRESETS).default([]),
     /** "+2 min" also stops the clock (2:8). */
     stopClockForPunishments: z.boolean().default(false),
 });
@@ -29,6 +28,10 @@ export const PREFERENCES = preferencesSchema.keyof().options;
 export const sharedSettingsSchema = preferencesSchema.extend({
     /** When each preference was last changed. One that was never touched has no stamp, and so loses to any that was. */
     changedAt: z.record(preferencesSchema.keyof(), epochMsSchema).default({}),
+    /** A merge may leave more than a referee can make on one device. */
+    customPresets: z.array(rulePresetSchema).default([]),
+    /** When each custom preset was last changed. A stamp without a preset is a deletion. */
+    presetChangedAt: z.record(idSchema, epochMsSchema).default({}),
     updatedAt: epochMsSchema.default(0),
 });
 
@@ -48,11 +51,22 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
-/** Applies a change, and stamps the preferences in it later than any that this device has seen. */
+export const customPresetOf = ({ customPresets }: SharedSettings, id: string) => customPresets.find((preset) => preset.id === id);
+
+/** Applies a change, and stamps the preferences and presets in it later than any that this device has seen. */
 export function withSettingsChanged(before: Settings, change: Partial<Settings>, now: number): Settings {
-    const changed = PREFERENCES.filter((field) => field in change && change[field] !== before[field]);
-    if (changed.length === 0) return { ...before, ...change };
+    const after = { ...before, ...change };
+    const fields = PREFERENCES.filter((field) => after[field] !== before[field]);
+    const presetIds = [...before.customPresets, ...after.customPresets]
+        .map(({ id }) => id)
+        .filter((id) => customPresetOf(after, id) !== customPresetOf(before, id));
+    if (fields.length + presetIds.length === 0) return after;
     const updatedAt = Math.max(now, before.updatedAt + 1);
-    const changedAt = { ...before.changedAt, ...Object.fromEntries(changed.map((field) => [field, updatedAt])) };
-    return { ...before, ...change, changedAt, updatedAt };
+    const stamped = (keys: string[]) => Object.fromEntries(keys.map((key) => [key, updatedAt]));
+    return {
+        ...after,
+        changedAt: { ...before.changedAt, ...stamped(fields) },
+        presetChangedAt: { ...before.presetChangedAt, ...stamped(presetIds) },
+        updatedAt,
+    };
 }

@@ -1,22 +1,6 @@
 import { laterOf, mergeEvent, mergeGame } from '../merge/versions';
-import { PREFERENCES, type SharedSettings } from '../settings/settings';
+import { mergeSettings } from './mergeSettings';
 import { recordKey, type SyncRecord } from './syncRecord';
-
-/** Field by field, so that a name typed on one device and a signature drawn on another both stay. Returns `a` if `b` adds nothing. */
-export function mergeSettings(a: SharedSettings, b: SharedSettings): SharedSettings {
-    const later = laterOf(a, b);
-    const merged = { changedAt: {}, updatedAt: later.updatedAt } as SharedSettings;
-    let changed = merged.updatedAt !== a.updatedAt;
-    for (const field of PREFERENCES) {
-        const version = (settings: SharedSettings) => ({ updatedAt: settings.changedAt[field] ?? 0, value: settings[field] });
-        const [ofA, ofB] = [version(a), version(b)];
-        const winner = ofA.updatedAt === 0 && ofB.updatedAt === 0 ? (later === a ? ofA : ofB) : laterOf(ofA, ofB);
-        Object.assign(merged, { [field]: winner.value });
-        if (winner.updatedAt > 0) merged.changedAt[field] = winner.updatedAt;
-        changed ||= JSON.stringify(winner) !== JSON.stringify(ofA);
-    }
-    return changed ? merged : a;
-}
 
 /** Two versions of one record. Returns `a` itself if `b` adds nothing. */
 export function mergeRecord(a: SyncRecord, b: SyncRecord): SyncRecord {
