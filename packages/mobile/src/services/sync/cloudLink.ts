@@ -11,6 +11,8 @@ const linkSchema = z.object({
     cursor: epochMsSchema,
     /** The cursor before the first record that this version could not take. The next launch reads on from there. */
     rereadFrom: epochMsSchema.optional(),
+    /** How many of this device's records were damaged when everything was last read from the cloud. */
+    damagedSeen: z.number().optional(),
     /** Games that another device deleted while they were being played here. */
     keptGameIds: z.array(idSchema),
 });

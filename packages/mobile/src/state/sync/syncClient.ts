@@ -64,6 +64,12 @@ export async function openSyncClient(phone: Phone, server: string | SyncApi) {
         };
         await pushOutbox(connection, setAside);
         await pullChanges(connection);
+
+        // A game that was damaged here would come back with its latest changes alone, and so with a wrong score.
+        const { damaged } = phone.store.getState().storageHealth;
+        if (damaged <= (link.read().damagedSeen ?? 0)) return;
+        await link.change({ cursor: 0, damagedSeen: damaged });
+        await pullChanges(connection);
     }
 
     async function countKeptGames() {

@@ -103,6 +103,36 @@ describe('turning it on and off', () => {
 });
 
 describe('merging', () => {
+    test('presets made, changed and deleted on two devices while apart all count', async () => {
+        const preset = (id, name = id) => ({ ...SENIOR_PRESET, id, name, builtIn: false });
+        const namesOn = (phone) => phone.state.settings.customPresets.map(({ name }) => name).sort();
+        await bothOn();
+        await a.set({ customPresets: [preset('kept'), preset('gone')] });
+        await b.sync();
+        server.switches.fail = 'beforeApplying';
+        await a.set({ customPresets: [preset('kept', 'renamed'), a.state.settings.customPresets[1], preset('of-a')] });
+        await wait(1);
+        await b.set({ customPresets: [b.state.settings.customPresets[0], preset('of-b')] });
+        server.switches.fail = undefined;
+        for (const phone of [a, b, a]) await phone.sync();
+        expect([namesOn(a), namesOn(b)]).toEqual(Array(2).fill(['of-a', 'of-b', 'renamed']));
+        const pushes = a.pushed.length + b.pushed.length;
+        await wait(600);
+        expect(a.pushed.length + b.pushed.length).toBe(pushes);
+    });
+
+    test('a game that is damaged here and then changed elsewhere comes back whole', async () => {
+        await bothOn();
+        const id = await a.throwOff(3);
+        await wait(5);
+        await b.sync();
+        await AsyncStorage.setItem(`b/game/${id}`, '{"version":1,"da');
+        await a.goal();
+        await wait(5);
+        await b.sync();
+        expect(await b.homeGoals(id)).toBe(4);
+    });
+
     test("a new device's defaults overwrite nothing, and its own change joins the rest", async () => {
         await a.turnOn();
         await a.set({ refereeName: 'R. Example', signaturePng: 'AAAA' });
