@@ -28,6 +28,14 @@ function rowOf(event: GameEvent, game: Game) {
     return [id, type, period, gameTimeMs, createdAt, unusual];
 }
 
+// Each tap writes the whole game, in which all events but one are the same objects as before.
+const knownRows = new WeakMap<GameEvent, unknown[]>();
+
+function rememberedRowOf(event: GameEvent, game: Game) {
+    if (!knownRows.has(event)) knownRows.set(event, rowOf(event, game));
+    return knownRows.get(event);
+}
+
 function eventOf([id, type, period, gameTimeMs, createdAt, unusual]: unknown[], game: Game) {
     const implied = { gameId: game.id, updatedAt: createdAt, deviceOrigin: game.deviceOrigin, deleted: false };
     return { ...implied, ...(unusual as object), id, type, period, gameTimeMs, createdAt };
@@ -36,7 +44,11 @@ function eventOf([id, type, period, gameTimeMs, createdAt, unusual]: unknown[], 
 const storedSchema = listingSchema.extend({ events: z.array(z.custom<unknown[]>(Array.isArray)) }).passthrough();
 
 export const encodeMatch = (match: Match) =>
-    encodeVersioned(VERSION, { ...listingOf(match), ...match, events: match.events.map((event) => rowOf(event, match.game)) });
+    encodeVersioned(VERSION, {
+        ...listingOf(match),
+        ...match,
+        events: match.events.map((event) => rememberedRowOf(event, match.game)),
+    });
 
 export const decodeMatch = versionedDecoder(VERSION, (data): Match => {
     const stored = storedSchema.parse(data);
